@@ -1,0 +1,5 @@
+module.exports = {
+	presets: ['babel-preset-expo'],
+	// Bundles each generated migration as a string.
+	plugins: [['inline-import', { extensions: ['.sql'] }]],
+};
