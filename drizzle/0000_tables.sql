@@ -1,0 +1,85 @@
+CREATE TABLE `entitlement` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`is_pro` integer DEFAULT false NOT NULL,
+	`purchase_id` text,
+	`receipt_signature` text,
+	`purchased_at` text,
+	CONSTRAINT "entitlement_single_row" CHECK(id = 1)
+);
+--> statement-breakpoint
+CREATE TABLE `library_stats` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`script_count` integer DEFAULT 0 NOT NULL,
+	`realized_count` integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "library_stats_single_row" CHECK(id = 1)
+);
+--> statement-breakpoint
+CREATE TABLE `pending_scripts` (
+	`sort_key` integer PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `script_bodies` (
+	`sort_key` integer PRIMARY KEY NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `script_tags` (
+	`tag_key` integer NOT NULL,
+	`sort_key` integer NOT NULL,
+	PRIMARY KEY(`tag_key`, `sort_key`),
+	FOREIGN KEY (`tag_key`) REFERENCES `tags`(`key`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `script_tags_by_script` ON `script_tags` (`sort_key`,`tag_key`);--> statement-breakpoint
+CREATE TABLE `scripts` (
+	`sort_key` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`title` text NOT NULL,
+	`excerpt` text NOT NULL,
+	`word_count` integer NOT NULL,
+	`category_id` text,
+	`prompt_id` text,
+	`realized_at` text,
+	`realized_note` text,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `scripts_id_unique` ON `scripts` (`id`);--> statement-breakpoint
+CREATE INDEX `scripts_by_creation` ON `scripts` (`created_at`,`id`);--> statement-breakpoint
+CREATE INDEX `realized_scripts` ON `scripts` (`sort_key`) WHERE realized_at is not null;--> statement-breakpoint
+CREATE INDEX `open_scripts` ON `scripts` (`sort_key`) WHERE realized_at is null;--> statement-breakpoint
+CREATE TABLE `search_texts` (
+	`sort_key` integer PRIMARY KEY NOT NULL,
+	`offset_anchors` text NOT NULL,
+	`title` text NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`reminder_enabled` integer DEFAULT false NOT NULL,
+	`reminder_time` text DEFAULT '20:00' NOT NULL,
+	`reminder_notification_id` text,
+	`language` text DEFAULT 'system' NOT NULL,
+	`appearance` text DEFAULT 'system' NOT NULL,
+	`last_backup_at` text,
+	`has_unsettled_purchase` integer DEFAULT false NOT NULL,
+	CONSTRAINT "settings_single_row" CHECK(id = 1)
+);
+--> statement-breakpoint
+CREATE TABLE `tags` (
+	`key` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`name` text NOT NULL,
+	`name_key` text NOT NULL,
+	`script_count` integer DEFAULT 0 NOT NULL,
+	`created_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `tags_id_unique` ON `tags` (`id`);--> statement-breakpoint
+CREATE UNIQUE INDEX `tags_name_key_unique` ON `tags` (`name_key`);

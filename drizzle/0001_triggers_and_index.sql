@@ -1,0 +1,43 @@
+-- What Drizzle's schema cannot declare. Rebuilding a table drops its triggers; recreate them.
+INSERT INTO library_stats (id) VALUES (1);
+--> statement-breakpoint
+INSERT INTO settings (id) VALUES (1);
+--> statement-breakpoint
+INSERT INTO entitlement (id) VALUES (1);
+--> statement-breakpoint
+CREATE TRIGGER count_inserted_script AFTER INSERT ON scripts BEGIN
+	UPDATE library_stats SET
+		script_count = script_count + 1,
+		realized_count = realized_count + (new.realized_at IS NOT NULL);
+END;
+--> statement-breakpoint
+CREATE TRIGGER count_deleted_script AFTER DELETE ON scripts BEGIN
+	UPDATE library_stats SET
+		script_count = script_count - 1,
+		realized_count = realized_count - (old.realized_at IS NOT NULL);
+END;
+--> statement-breakpoint
+CREATE TRIGGER count_realized_script AFTER UPDATE OF realized_at ON scripts BEGIN
+	UPDATE library_stats SET
+		realized_count = realized_count + (new.realized_at IS NOT NULL) - (old.realized_at IS NOT NULL);
+END;
+--> statement-breakpoint
+CREATE TRIGGER count_inserted_tag_link AFTER INSERT ON script_tags BEGIN
+	UPDATE tags SET script_count = script_count + 1 WHERE key = new.tag_key;
+END;
+--> statement-breakpoint
+CREATE TRIGGER count_deleted_tag_link AFTER DELETE ON script_tags BEGIN
+	UPDATE tags SET script_count = script_count - 1 WHERE key = old.tag_key;
+END;
+--> statement-breakpoint
+CREATE VIRTUAL TABLE search_index USING fts5(
+	text,
+	tokenize = 'trigram case_sensitive 1',
+	detail = none,
+	content = '',
+	contentless_delete = 1
+);
+--> statement-breakpoint
+CREATE TRIGGER unindex_deleted_search_text AFTER DELETE ON search_texts BEGIN
+	DELETE FROM search_index WHERE rowid = old.sort_key;
+END;
