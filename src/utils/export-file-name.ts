@@ -14,9 +14,10 @@ interface ExportFileNameParts {
 	readonly extension: string;
 }
 
-/** iOS decomposes file names, which lengthens accented letters and Hangul. */
+/** Android stores a name as given. iOS decomposes it, which lengthens accents and Hangul. */
 function countStoredBytes(text: string): number {
-	return new TextEncoder().encode(text.normalize('NFD')).length;
+	const encoder = new TextEncoder();
+	return Math.max(encoder.encode(text).length, encoder.encode(text.normalize('NFD')).length);
 }
 
 function truncateToBytes(text: string, maxByteCount: number): string {

@@ -1,0 +1,33 @@
+/** A transfer is an export, a backup or a restore. */
+export type TransferFailureReason =
+	| 'cancelled'
+	| 'disk-full'
+	| 'empty-library'
+	| 'pdf-too-large'
+	| 'print-timeout'
+	| 'backup-empty'
+	| 'backup-foreign'
+	| 'backup-damaged'
+	| 'backup-newer-version'
+	| 'backup-invalid-rows'
+	| 'unknown';
+
+export interface TransferProgress {
+	/** A restore has a `checking` pass before it copies, and a PDF is `printing` afterwards. */
+	readonly phase: 'checking' | 'copying' | 'printing';
+	readonly completedCount: number;
+	readonly totalCount: number;
+}
+
+export interface TransferOptions {
+	readonly signal?: AbortSignal;
+	readonly onProgress?: (progress: TransferProgress) => void;
+}
+
+/** Each script in a backup is counted in exactly one field. */
+export interface RestoreSummary {
+	readonly addedCount: number;
+	readonly existingCount: number;
+	/** Scripts added beside a different version of themselves. */
+	readonly conflictCount: number;
+}
