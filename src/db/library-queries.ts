@@ -2,34 +2,90 @@ import { and, desc, eq, isNotNull, isNull, lt, type SQL, sql } from 'drizzle-orm
 
 import type { LibraryFilter } from '@/types/library';
 
-import { scripts, searchTexts } from './schema';
+import { scripts } from './schema';
+import { buildIndexQuery } from './search-terms';
 import type { DatabaseSession } from './session';
 
-/** Returns the keys below `cursor`, descending, of the scripts that match. `query` is normalized. */
-export async function findSortKeys(
-	session: DatabaseSession,
-	{ query, tagIds, status }: LibraryFilter,
-	{ cursor, limit, id }: { cursor: number | null; limit: number; id?: string },
-): Promise<number[]> {
-	const conditions: (SQL | undefined)[] = tagIds.map(
-		(tagId) =>
-			sql`exists (select 1 from script_tags join tags on tags.key = tag_key where tags.id = ${tagId} and script_tags.sort_key = scripts.sort_key)`,
+interface PageRange {
+	/** Only sort keys below this value are returned. */
+	readonly cursor: number;
+	readonly limit: number;
+}
+
+const STATUS_CONDITIONS = {
+	all: undefined,
+	open: isNull(scripts.realizedAt),
+	realized: isNotNull(scripts.realizedAt),
+};
+
+/** Returns the condition on a `scripts` row that alone decides whether it matches `filter`. */
+function buildFilterCondition({ query, tagIds, status }: LibraryFilter): SQL | undefined {
+	const tagConditions = tagIds.map(
+		(tagId) => sql`exists (
+			select 1 from script_tags
+			where sort_key = scripts.sort_key and tag_key = (select key from tags where id = ${tagId}))`,
 	);
-	if (id !== undefined) conditions.push(eq(scripts.id, id));
-	if (cursor !== null) conditions.push(lt(scripts.sortKey, cursor));
-	if (status === 'open') conditions.push(isNull(scripts.realizedAt));
-	if (status === 'realized') conditions.push(isNotNull(scripts.realizedAt));
-	if (query !== '') {
-		conditions.push(
-			sql`(instr(${searchTexts.title}, ${query}) or instr(${searchTexts.body}, ${query}))`,
-		);
-	}
+	const textCondition = sql`(
+		select instr(title, ${query}) or instr(body, ${query}) from search_texts
+		where sort_key = scripts.sort_key)`;
+	return and(
+		STATUS_CONDITIONS[status],
+		...tagConditions,
+		query === '' ? undefined : textCondition,
+	);
+}
+
+async function selectNewestKeys(
+	session: DatabaseSession,
+	condition: SQL | undefined,
+	limit: number,
+): Promise<number[]> {
 	const rows = await session
 		.select({ sortKey: scripts.sortKey })
 		.from(scripts)
-		.leftJoin(searchTexts, eq(searchTexts.sortKey, scripts.sortKey))
-		.where(and(...conditions))
+		.where(condition)
 		.orderBy(desc(scripts.sortKey))
 		.limit(limit);
 	return rows.map((row) => row.sortKey);
+}
+
+/** Returns the sort keys, descending, of the scripts that match the normalized `filter`. */
+export async function findSortKeys(
+	session: DatabaseSession,
+	filter: LibraryFilter,
+	{ cursor, limit }: PageRange,
+): Promise<number[]> {
+	const indexQuery = buildIndexQuery(filter);
+	if (indexQuery === null) return selectNewestKeys(session, lt(scripts.sortKey, cursor), limit);
+
+	// Both halves stream in list order and stop at `limit`; `cross join` fixes their outer table.
+	const condition = buildFilterCondition(filter);
+	const rows = await session.values<[number]>(sql`
+		select sort_key from (
+			select scripts.sort_key from search_index
+			cross join indexed_scripts on position = search_index.rowid
+			cross join scripts on scripts.sort_key = indexed_scripts.sort_key
+			where search_index match ${indexQuery}
+				and search_index.rowid <= coalesce((
+					select position from indexed_scripts where sort_key < ${cursor}
+					order by sort_key desc limit 1), 0)
+				and ${condition}
+			order by search_index.rowid desc limit ${limit})
+		union all
+		select sort_key from (
+			select scripts.sort_key from pending_scripts
+			cross join scripts on scripts.sort_key = pending_scripts.sort_key
+			where pending_scripts.sort_key < ${cursor} and ${condition}
+			order by pending_scripts.sort_key desc limit ${limit})
+		order by sort_key desc limit ${limit}`);
+	return rows.map(([sortKey]) => sortKey);
+}
+
+/** Returns the sort key of the script `id` if it matches the normalized `filter`. */
+export function findSortKeysById(
+	session: DatabaseSession,
+	filter: LibraryFilter,
+	id: string,
+): Promise<number[]> {
+	return selectNewestKeys(session, and(eq(scripts.id, id), buildFilterCondition(filter)), 1);
 }

@@ -28,15 +28,7 @@ export const scripts = sqliteTable(
 		createdAt: text('created_at').notNull(),
 		updatedAt: text('updated_at').notNull(),
 	},
-	(table) => [
-		index('scripts_by_creation').on(table.createdAt, table.id),
-		index('realized_scripts')
-			.on(table.sortKey)
-			.where(sql`realized_at is not null`),
-		index('open_scripts')
-			.on(table.sortKey)
-			.where(sql`realized_at is null`),
-	],
+	(table) => [index('scripts_by_creation').on(table.createdAt, table.id)],
 );
 
 function defineScriptReference() {
@@ -59,9 +51,24 @@ export const searchTexts = sqliteTable('search_texts', {
 	body: text('body').notNull(),
 });
 
-/** Scripts whose current text is not in the search index yet. */
+/**
+ * Scripts whose current text, tags and status are in the FTS5 table `search_index`, under the rowid
+ * `position`. Positions are in the same order as sort keys. Triggers keep every script in either
+ * this table or `pending_scripts`.
+ */
+export const indexedScripts = sqliteTable('indexed_scripts', {
+	position: integer('position').primaryKey(),
+	sortKey: integer('sort_key')
+		.notNull()
+		.unique()
+		.references(() => searchTexts.sortKey, { onDelete: 'cascade' }),
+});
+
+/** Scripts that wait to be indexed. Every search tests them directly. */
 export const pendingScripts = sqliteTable('pending_scripts', {
-	sortKey: defineScriptReference().primaryKey(),
+	sortKey: integer('sort_key')
+		.primaryKey()
+		.references(() => searchTexts.sortKey, { onDelete: 'cascade' }),
 });
 
 export const tags = sqliteTable('tags', {
@@ -84,8 +91,8 @@ export const scriptTags = sqliteTable(
 		sortKey: defineScriptReference().notNull(),
 	},
 	(table) => [
-		primaryKey({ columns: [table.tagKey, table.sortKey] }),
-		index('script_tags_by_script').on(table.sortKey, table.tagKey),
+		primaryKey({ columns: [table.sortKey, table.tagKey] }),
+		index('script_tags_by_tag').on(table.tagKey),
 	],
 );
 

@@ -5,7 +5,7 @@ import { splitIntoBatches } from '@/utils/batches';
 import { buildExcerpt } from '@/utils/row-text';
 import { normalizeSearchText, normalizeWithAnchors } from '@/utils/search-text';
 
-import { pendingScripts, scriptBodies, scripts, searchTexts } from './schema';
+import { scriptBodies, scripts, searchTexts } from './schema';
 import type { DatabaseSession } from './session';
 import { allocateSortKeys, getBaseSortKey } from './sort-key';
 import { insertTagLinks, SCRIPT_TAG_LABELS } from './tag-queries';
@@ -57,7 +57,7 @@ export async function selectScripts(
 	}));
 }
 
-/** Inserts the body and search text of existing `scripts` rows and queues them for indexing. */
+/** Inserts the body and search text of existing `scripts` rows, which become pending. */
 async function insertTexts(
 	session: DatabaseSession,
 	texts: readonly (ScriptText & { readonly sortKey: number })[],
@@ -71,10 +71,6 @@ async function insertTexts(
 			return { sortKey, title: normalizeSearchText(title), body: text, offsetAnchors };
 		}),
 	);
-	await session
-		.insert(pendingScripts)
-		.values(texts.map(({ sortKey }) => ({ sortKey })))
-		.onConflictDoNothing();
 }
 
 /** Inserts complete scripts, whose ids must be unused. Call it inside `write`. */

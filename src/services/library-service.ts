@@ -1,6 +1,6 @@
 import { DatabaseError } from '@/db/database-error';
 import type { JournalDatabase } from '@/db/journal-database';
-import { findSortKeys } from '@/db/library-queries';
+import { findSortKeys, findSortKeysById } from '@/db/library-queries';
 import { selectLibraryRows } from '@/db/library-row-queries';
 import { libraryStats } from '@/db/schema';
 import type { LibraryFilter, LibraryPage, LibraryRow, LibraryStats } from '@/types/library';
@@ -22,7 +22,7 @@ export function listLibraryPage(
 	const normalizedFilter = normalizeFilter(filter);
 	return database.read(async (session) => {
 		const sortKeys = await findSortKeys(session, normalizedFilter, {
-			cursor,
+			cursor: cursor ?? Number.MAX_SAFE_INTEGER,
 			limit: LIBRARY_PAGE_SIZE,
 		});
 		return {
@@ -39,11 +39,7 @@ export function getLibraryRow(
 ): Promise<LibraryRow | null> {
 	const normalizedFilter = normalizeFilter(filter);
 	return database.read(async (session) => {
-		const sortKeys = await findSortKeys(session, normalizedFilter, {
-			cursor: null,
-			limit: 1,
-			id,
-		});
+		const sortKeys = await findSortKeysById(session, normalizedFilter, id);
 		const [row] = await selectLibraryRows(session, sortKeys, normalizedFilter.query);
 		return row ?? null;
 	});

@@ -31,13 +31,32 @@ CREATE TRIGGER count_deleted_tag_link AFTER DELETE ON script_tags BEGIN
 END;
 --> statement-breakpoint
 CREATE VIRTUAL TABLE search_index USING fts5(
-	text,
-	tokenize = 'trigram case_sensitive 1',
+	terms,
+	tokenize = 'ascii',
 	detail = none,
 	content = '',
 	contentless_delete = 1
 );
 --> statement-breakpoint
-CREATE TRIGGER unindex_deleted_search_text AFTER DELETE ON search_texts BEGIN
-	DELETE FROM search_index WHERE rowid = old.sort_key;
+CREATE TRIGGER queue_inserted_text AFTER INSERT ON search_texts BEGIN
+	INSERT INTO pending_scripts (sort_key) VALUES (new.sort_key);
+END;
+--> statement-breakpoint
+CREATE TRIGGER dequeue_indexed_script AFTER INSERT ON indexed_scripts BEGIN
+	DELETE FROM pending_scripts WHERE sort_key = new.sort_key;
+END;
+--> statement-breakpoint
+CREATE TRIGGER queue_unindexed_script AFTER DELETE ON indexed_scripts BEGIN
+	DELETE FROM search_index WHERE rowid = old.position;
+	INSERT INTO pending_scripts (sort_key)
+		SELECT sort_key FROM search_texts WHERE sort_key = old.sort_key;
+END;
+--> statement-breakpoint
+-- Removing a tag needs no trigger: the index may list too many candidates, never too few.
+CREATE TRIGGER unindex_tagged_script AFTER INSERT ON script_tags BEGIN
+	DELETE FROM indexed_scripts WHERE sort_key = new.sort_key;
+END;
+--> statement-breakpoint
+CREATE TRIGGER unindex_realized_script AFTER UPDATE OF realized_at ON scripts BEGIN
+	DELETE FROM indexed_scripts WHERE sort_key = new.sort_key;
 END;

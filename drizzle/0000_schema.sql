@@ -7,6 +7,13 @@ CREATE TABLE `entitlement` (
 	CONSTRAINT "entitlement_single_row" CHECK(id = 1)
 );
 --> statement-breakpoint
+CREATE TABLE `indexed_scripts` (
+	`position` integer PRIMARY KEY NOT NULL,
+	`sort_key` integer NOT NULL,
+	FOREIGN KEY (`sort_key`) REFERENCES `search_texts`(`sort_key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `indexed_scripts_sort_key_unique` ON `indexed_scripts` (`sort_key`);--> statement-breakpoint
 CREATE TABLE `library_stats` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`script_count` integer DEFAULT 0 NOT NULL,
@@ -16,7 +23,7 @@ CREATE TABLE `library_stats` (
 --> statement-breakpoint
 CREATE TABLE `pending_scripts` (
 	`sort_key` integer PRIMARY KEY NOT NULL,
-	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
+	FOREIGN KEY (`sort_key`) REFERENCES `search_texts`(`sort_key`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `script_bodies` (
@@ -28,12 +35,12 @@ CREATE TABLE `script_bodies` (
 CREATE TABLE `script_tags` (
 	`tag_key` integer NOT NULL,
 	`sort_key` integer NOT NULL,
-	PRIMARY KEY(`tag_key`, `sort_key`),
+	PRIMARY KEY(`sort_key`, `tag_key`),
 	FOREIGN KEY (`tag_key`) REFERENCES `tags`(`key`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE INDEX `script_tags_by_script` ON `script_tags` (`sort_key`,`tag_key`);--> statement-breakpoint
+CREATE INDEX `script_tags_by_tag` ON `script_tags` (`tag_key`);--> statement-breakpoint
 CREATE TABLE `scripts` (
 	`sort_key` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -50,8 +57,6 @@ CREATE TABLE `scripts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `scripts_id_unique` ON `scripts` (`id`);--> statement-breakpoint
 CREATE INDEX `scripts_by_creation` ON `scripts` (`created_at`,`id`);--> statement-breakpoint
-CREATE INDEX `realized_scripts` ON `scripts` (`sort_key`) WHERE realized_at is not null;--> statement-breakpoint
-CREATE INDEX `open_scripts` ON `scripts` (`sort_key`) WHERE realized_at is null;--> statement-breakpoint
 CREATE TABLE `search_texts` (
 	`sort_key` integer PRIMARY KEY NOT NULL,
 	`offset_anchors` text NOT NULL,

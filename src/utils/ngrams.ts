@@ -1,0 +1,48 @@
+/** Code units in the longest n-gram. */
+export const MAX_NGRAM_LENGTH = 5;
+
+const MAX_WORD_NGRAM_LENGTH = 4;
+const SPACE = 0x20;
+const FIRST_CJK_CODE_UNIT = 0x2e80;
+
+/** FNV-1a, of which the top 24 bits are kept. */
+const HASH_SEED = 0x811c9dc5;
+const HASH_PRIME = 0x01000193;
+
+/**
+ * Calls `visit` with the hash of each indexed n-gram of `text`. Those are:
+ * - every run of 1 or 2 code units, which covers a Chinese word;
+ * - every run of 3 or 4 letters within a word of an alphabetic script;
+ * - every run of 5 with a space in the middle, which tells a phrase from its separate words.
+ *
+ * Each rule looks only at the n-gram itself, so a substring of `text` has no n-gram that `text`
+ * lacks. The search index relies on that, and stores these hashes: a change needs a migration.
+ */
+export function visitNgrams(text: string, visit: (hash: number, length: number) => void): void {
+	for (let start = 0; start < text.length; start += 1) {
+		const isAcrossWords = text.charCodeAt(start + 2) === SPACE;
+		const maxLength = Math.min(
+			isAcrossWords ? MAX_NGRAM_LENGTH : MAX_WORD_NGRAM_LENGTH,
+			text.length - start,
+		);
+		let hash = HASH_SEED;
+		let isWithinWord = true;
+		for (let length = 1; length <= maxLength; length += 1) {
+			const codeUnit = text.charCodeAt(start + length - 1);
+			hash = Math.imul(hash ^ codeUnit, HASH_PRIME);
+			hash ^= hash >>> 15;
+			isWithinWord &&= codeUnit > SPACE && codeUnit < FIRST_CJK_CODE_UNIT;
+			if (length <= 2 || isWithinWord || length === MAX_NGRAM_LENGTH)
+				visit(hash >>> 8, length);
+			else if (!isAcrossWords) break;
+		}
+	}
+}
+
+/** Returns up to `maxCount` distinct n-gram hashes of `query`, the longest and so rarest first. */
+export function listQueryNgrams(query: string, maxCount: number): number[] {
+	const ngrams: { hash: number; length: number }[] = [];
+	visitNgrams(query, (hash, length) => ngrams.push({ hash, length }));
+	ngrams.sort((first, second) => second.length - first.length);
+	return [...new Set(ngrams.map(({ hash }) => hash))].slice(0, maxCount);
+}
