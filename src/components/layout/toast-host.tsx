@@ -1,0 +1,83 @@
+import { usePathname } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+	GUTTER,
+	NEW_SCRIPT_BUTTON_SIZE,
+	SHEET_MAX_WIDTH,
+	TAB_BAR_HEIGHT,
+} from '@/constants/layout';
+import { FADE_DURATION_MS } from '@/constants/timing';
+import { usePaneLayout } from '@/hooks/use-pane-layout';
+import { type Toast, useToasts } from '@/providers/toast-provider';
+
+import { AppText } from '../ui/app-text';
+import { Touchable } from '../ui/touchable';
+
+const styles = StyleSheet.create({
+	layer: {
+		position: 'absolute',
+		inset: 0,
+		justifyContent: 'flex-end',
+		pointerEvents: 'box-none',
+	},
+	column: { gap: 8, pointerEvents: 'box-none' },
+});
+
+function ToastPill({ toast }: { readonly toast: Toast }): ReactNode {
+	const { message, action, dismiss } = toast;
+	return (
+		<Animated.View
+			entering={FadeIn.duration(FADE_DURATION_MS)}
+			className="min-h-13 flex-row items-center rounded-[26px] bg-foreground px-5 shadow-overlay"
+		>
+			<AppText role="alert" variant="detail" tone="background" className="flex-1 py-3">
+				{message}
+			</AppText>
+			{action && (
+				<Touchable
+					label={action.label}
+					onPress={() => {
+						dismiss();
+						action.onPress();
+					}}
+					className="-mr-3 justify-center px-3"
+				>
+					<AppText variant="detailStrong" tone="background">
+						{action.label}
+					</AppText>
+				</Touchable>
+			)}
+		</Animated.View>
+	);
+}
+
+/** Stacks toasts above the tab bar and the keyboard; in the library, beside the "+" button. */
+export function ToastHost(): ReactNode {
+	const toasts = useToasts();
+	const insets = useSafeAreaInsets();
+	const { listWidth } = usePaneLayout();
+	const isInLibrary = usePathname() === '/';
+	if (toasts.length === 0) return null;
+
+	const bottomOffset = insets.bottom + TAB_BAR_HEIGHT + GUTTER + 6;
+	const placement = isInLibrary
+		? { marginLeft: insets.left, width: listWidth - NEW_SCRIPT_BUTTON_SIZE - 12 }
+		: ({ alignSelf: 'center', width: '100%', maxWidth: SHEET_MAX_WIDTH } as const);
+	return (
+		<KeyboardStickyView offset={{ opened: insets.bottom + GUTTER }} style={styles.layer}>
+			<View
+				className="px-4"
+				style={[styles.column, placement, { marginBottom: bottomOffset }]}
+			>
+				{toasts.map((toast) => (
+					<ToastPill key={toast.id} toast={toast} />
+				))}
+			</View>
+		</KeyboardStickyView>
+	);
+}

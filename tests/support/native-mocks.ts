@@ -1,0 +1,26 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
+
+jest.mock('react-native-worklets', () => ({
+	...require('react-native-worklets/src/mock'),
+	isRNRuntime: () => true,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+	require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-safe-area-context', () => ({
+	...require('react-native-safe-area-context/jest/mock').default,
+	SafeAreaListener: ({ children }) => children,
+}));
+jest.mock('@gorhom/bottom-sheet', () => ({
+	__esModule: true,
+	...require('@gorhom/bottom-sheet/mock'),
+}));
+
+// Metro compiles the theme, so no CSS variable exists under Jest.
+jest.mock('uniwind', () => ({
+	...jest.requireActual('uniwind'),
+	useCSSVariable: (name) => (Array.isArray(name) ? name.map(() => '#000000') : '#000000'),
+}));
+
+jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-haptics');
