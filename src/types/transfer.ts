@@ -1,4 +1,13 @@
-/** A transfer is an export, a backup or a restore. */
+import type { Script } from './script';
+
+export type TransferKind = 'export' | 'backup' | 'restore';
+
+/** The fields that a text or PDF file shows. */
+export type ExportedScript = Pick<
+	Script,
+	'title' | 'body' | 'tags' | 'realizedAt' | 'realizedNote' | 'createdAt'
+>;
+
 export type TransferFailureReason =
 	| 'cancelled'
 	| 'disk-full'

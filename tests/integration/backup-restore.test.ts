@@ -13,7 +13,7 @@ import { restoreBackup } from '@/services/transfer/restore-service';
 
 import { openTestDatabase } from '../support/test-database';
 import {
-	buildImportedScript,
+	buildScript,
 	buildNumberedScripts,
 	cancelDuringPhase,
 	readLibrary,
@@ -49,7 +49,7 @@ function executeInFile(path, statements) {
 
 describe('a backup', () => {
 	test('holds only scripts, tags and their links', async () => {
-		const backup = new Database(await createBackupOf([buildImportedScript()]));
+		const backup = new Database(await createBackupOf([buildScript()]));
 
 		const tableNames = backup
 			.prepare("select name from sqlite_schema where type = 'table'")
@@ -61,7 +61,7 @@ describe('a backup', () => {
 	});
 
 	test('is a single .foretold file', async () => {
-		await createBackupOf([buildImportedScript()]);
+		await createBackupOf([buildScript()]);
 
 		expect(files.listFileNames()).toEqual([
 			expect.stringMatching(/^Foretold backup-[\d-]{10}\.foretold$/),
@@ -105,9 +105,9 @@ describe('a restore', () => {
 	});
 
 	test('keeps scripts that the backup lacks', async () => {
-		await importScripts(target, [buildImportedScript({ title: 'Only here' })]);
+		await importScripts(target, [buildScript({ title: 'Only here' })]);
 
-		await restoreBackup(target, await createBackupOf([buildImportedScript()]), files);
+		await restoreBackup(target, await createBackupOf([buildScript()]), files);
 
 		expect((await readLibrary(target)).scripts.map(({ title }) => title).sort()).toEqual([
 			'Only here',
@@ -118,7 +118,7 @@ describe('a restore', () => {
 	test.each(['title', 'body', 'realizedNote'])(
 		'keeps both versions if the %s differs',
 		async (field) => {
-			const script = buildImportedScript({ realizedAt: '2026-12-01' });
+			const script = buildScript({ realizedAt: '2026-12-01' });
 			await importScripts(target, [{ ...script, [field]: 'library' }]);
 
 			const summary = await restoreBackup(
@@ -135,9 +135,9 @@ describe('a restore', () => {
 	);
 
 	test('changes nothing the second time, also after a conflict', async () => {
-		const script = buildImportedScript({ tagNames: ['work'] });
+		const script = buildScript({ tagNames: ['work'] });
 		await importScripts(target, [{ ...script, body: 'Edited since' }]);
-		const uri = await createBackupOf([script, buildImportedScript()]);
+		const uri = await createBackupOf([script, buildScript()]);
 		await restoreBackup(target, uri, files);
 		const expected = await readLibrary(target);
 
@@ -148,7 +148,7 @@ describe('a restore', () => {
 	});
 
 	test('leaves a script that was realized after the backup as it is', async () => {
-		const script = buildImportedScript();
+		const script = buildScript();
 		await importScripts(target, [
 			{ ...script, realizedAt: '2026-12-01', realizedNote: 'Done' },
 		]);
@@ -160,7 +160,7 @@ describe('a restore', () => {
 	});
 
 	test('gives the same text the realization and tags that only the backup has', async () => {
-		const script = buildImportedScript();
+		const script = buildScript();
 		const realization = { realizedAt: '2026-12-01', realizedNote: 'Done' };
 		await importScripts(target, [{ ...script, tagNames: ['home'] }]);
 
@@ -180,7 +180,7 @@ describe('a restore', () => {
 
 		await restoreBackup(
 			target,
-			await createBackupOf([buildImportedScript({ tagNames: ['ÉTÉ'] })]),
+			await createBackupOf([buildScript({ tagNames: ['ÉTÉ'] })]),
 			files,
 		);
 
@@ -190,7 +190,7 @@ describe('a restore', () => {
 	});
 
 	test('keeps both names of a tag that was renamed after the backup', async () => {
-		const uri = await createBackupOf([buildImportedScript({ tagNames: ['job'] })]);
+		const uri = await createBackupOf([buildScript({ tagNames: ['job'] })]);
 		await renameTag(source, (await findOrCreateTag(source, 'job')).id, 'work');
 
 		await restoreBackup(source, uri, files);
@@ -199,14 +199,14 @@ describe('a restore', () => {
 	});
 
 	test('makes the scripts searchable', async () => {
-		await restoreBackup(target, await createBackupOf([buildImportedScript()]), files);
+		await restoreBackup(target, await createBackupOf([buildScript()]), files);
 
 		const filter = { query: 'lunch', tagIds: [], status: 'all' };
 		expect((await listLibraryPage(target, { filter, cursor: null })).rows).toHaveLength(1);
 	});
 
 	test('accepts a renamed file', async () => {
-		const uri = await createBackupOf([buildImportedScript()]);
+		const uri = await createBackupOf([buildScript()]);
 		renameSync(uri, `${uri} (1).bin`);
 
 		expect(await restoreBackup(target, `${uri} (1).bin`, files)).toHaveProperty(
@@ -216,13 +216,13 @@ describe('a restore', () => {
 	});
 
 	test('deletes its copy of the file', async () => {
-		await restoreBackup(target, await createBackupOf([buildImportedScript()]), files);
+		await restoreBackup(target, await createBackupOf([buildScript()]), files);
 
 		expect(files.listFileNames()).toHaveLength(1);
 	});
 
 	test('cannot unlock Pro', async () => {
-		const uri = await createBackupOf([buildImportedScript()]);
+		const uri = await createBackupOf([buildScript()]);
 		executeInFile(
 			uri,
 			'create table entitlement (id, is_pro); insert into entitlement values (1, 1)',
@@ -270,7 +270,7 @@ describe('a bad file leaves the library unchanged', () => {
 	let uri;
 
 	beforeEach(async () => {
-		const longScript = buildImportedScript({ body: 'a'.repeat(20_000), tagNames: ['work'] });
+		const longScript = buildScript({ body: 'a'.repeat(20_000), tagNames: ['work'] });
 		uri = await createBackupOf([...buildNumberedScripts(150), longScript]);
 	});
 

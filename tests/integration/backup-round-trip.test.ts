@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { importScripts } from '@/services/script-service';
 import { findOrCreateTag } from '@/services/tag-service';

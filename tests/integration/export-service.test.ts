@@ -7,12 +7,7 @@ import { SCRIPT_SEPARATOR } from '@/services/transfer/text-document';
 import { formatCalendarDate } from '@/utils/calendar-date';
 
 import { openTestDatabase } from '../support/test-database';
-import {
-	buildImportedScript,
-	buildNumberedScripts,
-	buildScript,
-	cancelDuringPhase,
-} from '../support/transfer';
+import { buildNumberedScripts, buildScript, cancelDuringPhase } from '../support/transfer';
 import { createTestFiles } from '../support/transfer-files';
 
 let database;
@@ -98,10 +93,7 @@ describe('the library', () => {
 	});
 
 	test('as PDF has a title page with the script and realized counts', async () => {
-		await importScripts(database, [
-			buildImportedScript(),
-			buildImportedScript({ realizedAt: '2026-12-01' }),
-		]);
+		await importScripts(database, [buildScript(), buildScript({ realizedAt: '2026-12-01' })]);
 
 		const html = readText(await exportLibrary(database, 'pdf', files));
 
@@ -154,7 +146,7 @@ describe('the library', () => {
 			'characters',
 			() =>
 				Array.from({ length: MAX_PDF_CHARACTER_COUNT / 200_000 + 1 }, () =>
-					buildImportedScript({ body: 'a'.repeat(200_000) }),
+					buildScript({ body: 'a'.repeat(200_000) }),
 				),
 		],
 	])(

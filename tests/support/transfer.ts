@@ -3,35 +3,27 @@ import { randomUUID } from 'node:crypto';
 import { listScriptsByCreation } from '@/services/script-service';
 import { listTags } from '@/services/tag-service';
 
+import { buildImportedScript } from './script-fixtures';
+
 /** Local noon, so that the written date is 7 October in every time zone. */
 const CREATED_AT = new Date(2026, 9, 7, 12).toISOString();
 
-/** Returns a script as the export functions take it. */
+/** Returns a script that both `importScripts` and the export functions take. */
 export function buildScript(overrides = {}) {
-	return {
+	return buildImportedScript({
 		id: randomUUID(),
 		title: 'Promotion',
 		body: 'They called me in after lunch.',
-		categoryId: null,
-		promptId: null,
-		realizedAt: null,
-		realizedNote: null,
 		createdAt: CREATED_AT,
-		updatedAt: CREATED_AT,
 		tags: [],
 		...overrides,
-	};
-}
-
-/** Returns a script as `importScripts` takes it. */
-export function buildImportedScript(overrides = {}) {
-	return buildScript({ tagNames: [], ...overrides });
+	});
 }
 
 /** Returns scripts titled "Script 1" onwards, created a minute apart. */
 export function buildNumberedScripts(count) {
 	return Array.from({ length: count }, (_, index) =>
-		buildImportedScript({
+		buildScript({
 			title: `Script ${index + 1}`,
 			createdAt: new Date(Date.parse(CREATED_AT) + index * 60_000).toISOString(),
 		}),

@@ -5,9 +5,8 @@ import type { JournalDatabase } from '@/db/journal-database';
 import { scriptBodies } from '@/db/schema';
 import { getTranslator } from '@/i18n/translation';
 import type { ExportFormat, FileFormat, FileSharer, TemporaryFile } from '@/types/file-sharer';
-import type { Script } from '@/types/script';
 import type { Language } from '@/types/settings';
-import type { TransferOptions } from '@/types/transfer';
+import type { ExportedScript, TransferOptions } from '@/types/transfer';
 import { buildExportFileName } from '@/utils/export-file-name';
 
 import { forEachLibraryBatch, requireLibraryStats } from './library-batches';
@@ -22,7 +21,7 @@ export interface ExportOptions extends TransferOptions {
 }
 
 export function buildTodaysFileName(title: string, format: FileFormat, language: Language): string {
-	const fallbackTitle = getTranslator(language)('export.document.untitled');
+	const fallbackTitle = getTranslator(language)('common.untitled');
 	return buildExportFileName({ title, fallbackTitle, date: new Date(), extension: format });
 }
 
@@ -51,7 +50,7 @@ async function createPdfFile(
 
 /** Writes `script` to a file. It needs no database, so it also exports unsaved text. */
 export function exportScript(
-	script: Script,
+	script: ExportedScript,
 	format: ExportFormat,
 	options: ExportOptions,
 ): Promise<TemporaryFile> {

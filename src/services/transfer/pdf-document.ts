@@ -1,8 +1,8 @@
 import { formatLongDate } from '@/i18n/date-format';
 import { getTranslator } from '@/i18n/translation';
 import type { PrintFonts } from '@/types/file-sharer';
-import type { Script } from '@/types/script';
 import type { Language } from '@/types/settings';
+import type { ExportedScript } from '@/types/transfer';
 import { parseCalendarDate } from '@/utils/calendar-date';
 import { encodeHtmlText } from '@/utils/html';
 
@@ -49,12 +49,12 @@ function renderParagraphs(body: string): string {
 		.join('');
 }
 
-function renderTags(script: Script): string {
+function renderTags(script: ExportedScript): string {
 	if (script.tags.length === 0) return '';
 	return `<p class="tags">${encodeHtmlText(script.tags.map((tag) => tag.name).join(' · '))}</p>`;
 }
 
-function renderRealizedStamp(script: Script, language: Language): string {
+function renderRealizedStamp(script: ExportedScript, language: Language): string {
 	if (script.realizedAt === null) return '';
 	return `<footer>
 		<div class="stamp">
@@ -66,8 +66,8 @@ function renderRealizedStamp(script: Script, language: Language): string {
 }
 
 /** Renders one script, which starts on a new page. */
-export function renderScriptPages(script: Script, language: Language): string {
-	const title = script.title.trim() || getTranslator(language)('export.document.untitled');
+export function renderScriptPages(script: ExportedScript, language: Language): string {
+	const title = script.title.trim() || getTranslator(language)('common.untitled');
 	return `<article>
 		<header>
 			<p class="label">${formatLongDate(new Date(script.createdAt), language)}</p>

@@ -15,7 +15,6 @@ import {
 } from './backup-validation';
 import { TRANSFER_BATCH_SIZE } from './library-batches';
 import { deleteFileOnFailure, throwIfCancelled, TransferError } from './transfer-error';
-import { indexPendingScripts } from '../search-index-service';
 
 async function forEachBackupBatch(
 	backup: DatabaseSession,
@@ -77,14 +76,14 @@ async function mergeBackup(
 		summary.addedCount += batchSummary.addedCount;
 		summary.existingCount += batchSummary.existingCount;
 		summary.conflictCount += batchSummary.conflictCount;
-		await indexPendingScripts(database);
 	});
 	return summary;
 }
 
 /**
  * Merges the backup at `sourceUri` into the library. Each batch commits by itself, so an
- * interrupted restore keeps what it added, and running it again adds the rest.
+ * interrupted restore keeps what it added, and running it again adds the rest. The added scripts
+ * are searchable at once; the caller starts indexing them.
  */
 export async function restoreBackup(
 	database: JournalDatabase,
