@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 /** Makes the browser's text fields look and grow like a phone's. */
 const STYLESHEET = `
@@ -12,11 +12,27 @@ const STYLESHEET = `
 	* { scrollbar-width: none; }
 `;
 
-/** Adds the parts of React Native's TextInput that react-native-web lacks. */
+/** Moves to the next text area on Enter, as `submitBehavior="submit"` does in the title field. */
+function focusNextTextArea(event: KeyboardEvent): void {
+	const { target } = event;
+	if (event.key !== 'Enter' || event.isComposing) return;
+	if (!(target instanceof HTMLTextAreaElement) || target.enterKeyHint !== 'next') return;
+	event.preventDefault();
+	const textAreas = [...document.querySelectorAll('textarea')];
+	textAreas[textAreas.indexOf(target) + 1]?.focus();
+}
+
+/** Adds the parts of React Native that react-native-web lacks. */
 export function installBrowserShims(): void {
 	const style = document.createElement('style');
 	style.textContent = STYLESHEET;
 	document.head.append(style);
+	document.addEventListener('keydown', focusNextTextArea, { capture: true });
+	// react-native-web always reports a screen reader, and returns no subscription for this event.
+	Object.assign(AccessibilityInfo, {
+		isScreenReaderEnabled: async () => false,
+		addEventListener: () => ({ remove: () => undefined }),
+	});
 	Object.assign(TextInput.State, {
 		currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 	});

@@ -11,6 +11,8 @@ interface ScriptNavigation {
 	readonly openNewScript: (seed?: ScriptSeed) => void;
 	/** Opens script `id`. Resolves with false if there is no such script. */
 	readonly openScript: (id: string) => Promise<boolean>;
+	/** Shows the active draft in the second pane or, without one, in the full-screen editor. */
+	readonly showActiveDraft: () => void;
 	/** Shows the active draft in the full-screen editor. */
 	readonly showFullScreenEditor: () => void;
 }
@@ -39,6 +41,7 @@ export function useOpenScript(): ScriptNavigation {
 		}
 
 		return {
+			showActiveDraft,
 			showFullScreenEditor,
 			openNewScript(seed) {
 				draftManager.openNewDraft(seed);

@@ -81,12 +81,20 @@ export class DraftManager {
 	}
 
 	/** Drops the draft of a deleted script, so that no later save recreates the script. */
-	removeDraft(id: string): void {
+	removeDraft(id: string): ScriptDraft | undefined {
+		const removedDraft = this.draftsById.get(id);
 		this.draftsById.delete(id);
 		this.store.setState(({ activeDraft, unsavedDrafts }) => ({
 			activeDraft: activeDraft?.id === id ? null : activeDraft,
 			unsavedDrafts: unsavedDrafts.filter((draft) => draft.id !== id),
 		}));
+		return removedDraft;
+	}
+
+	/** Takes back the result of `removeDraft`, so that an undo also restores unsaved changes. */
+	restoreDraft(draft: ScriptDraft): Promise<void> {
+		this.draftsById.set(draft.id, draft);
+		return this.finishDraft(draft);
 	}
 
 	/** Calls `listener` after each committed write of a draft. Returns the unsubscribe function. */

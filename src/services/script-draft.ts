@@ -74,7 +74,8 @@ interface ScriptDraftOptions {
 /** The in-memory text of one script, and the writes that bring the database up to date with it. */
 export class ScriptDraft {
 	readonly id: string;
-	readonly isNew: boolean;
+	/** The script as it was stored when the draft was opened, or null for a new script. */
+	readonly openingScript: Script | null;
 	readonly createdAt: Date;
 	/** The text at the time the draft was opened. */
 	readonly openingText: ScriptText;
@@ -86,7 +87,7 @@ export class ScriptDraft {
 		const { storedScript } = options;
 		this.options = options;
 		this.id = options.id;
-		this.isNew = storedScript === null;
+		this.openingScript = storedScript;
 		this.createdAt = storedScript === null ? new Date() : new Date(storedScript.createdAt);
 		this.store = createStore<DraftState>(() => ({
 			text: storedScript ?? EMPTY_TEXT,
@@ -135,7 +136,7 @@ export class ScriptDraft {
 
 	/** Like `save`, except that a new script whose text is blank is removed from the database. */
 	async saveOrDiscard(): Promise<void> {
-		if (!this.isNew || !isBlankText(this.getText())) return this.save();
+		if (this.openingScript !== null || !isBlankText(this.getText())) return this.save();
 		await this.runWrite(async () => {
 			if (this.store.getState().storedText === null) return;
 			await deleteScript(this.options.database, this.id);

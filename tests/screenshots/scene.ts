@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { type PreviewApp, test } from '../support/preview-app';
 
 const DEVICES = {
@@ -9,7 +11,7 @@ const DEVICES = {
 const LOCALES = { en: 'en-GB', zh: 'zh-CN' };
 const ANIMATION_TIMEOUT_MS = 700;
 
-type Capture = (stateName: string) => Promise<void>;
+type Capture = (stateName: string, page?: Page) => Promise<void>;
 
 /**
  * Runs `play` from a first launch on each device, in each theme and language. `capture` writes
@@ -29,9 +31,9 @@ export function defineScene(
 						const session = await page.context().newCDPSession(page);
 						await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 						await app.launch();
-						await play(app, async (stateName) => {
+						await play(app, async (stateName, capturedPage = page) => {
 							await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-							await page.screenshot({
+							await capturedPage.screenshot({
 								path: `screenshots/${variant}/${stateName}.png`,
 								style: '[aria-label="Control panel"], .__expo_fast_refresh { visibility: hidden }',
 							});

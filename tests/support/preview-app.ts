@@ -35,6 +35,24 @@ export class PreviewApp {
 		await this.press(this.t(`tabs.${tab}`), 'tab');
 	}
 
+	/** Taps the backdrop of the top sheet or dialog. */
+	async dismissOverlay() {
+		const overlay = this.page.getByRole('dialog');
+		await overlay
+			.getByRole('button', { name: this.t('common.close') })
+			.first()
+			.click({ position: { x: 8, y: 8 } });
+		await expect(overlay).toBeHidden();
+	}
+
+	/** Goes back, or with two panes starts another script. */
+	async leaveEditor() {
+		if (await this.find(this.t('common.back')).isVisible())
+			return this.press(this.t('common.back'));
+		await this.press(this.t('library.newScript'));
+		await this.press(this.t('library.blankPage'));
+	}
+
 	/** Opens the control panel, runs `operate` in it, and closes it. */
 	async operateControlPanel(operate) {
 		await this.press('Control panel');

@@ -1,0 +1,1 @@
+export { ScriptLinkScreen as default } from '@/components/editor/script-link-screen';

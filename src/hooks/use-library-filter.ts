@@ -1,0 +1,59 @@
+import { useMemo, useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { SEARCH_DEBOUNCE_MS } from '@/constants/timing';
+import type { LibraryFilter, StatusFilter } from '@/types/library';
+
+import { useTagsQuery } from './use-tags-query';
+
+export interface LibraryFilterControls {
+	readonly filter: LibraryFilter;
+	readonly isFiltered: boolean;
+	/** Increases when the search is cleared, so that the uncontrolled search field is remounted. */
+	readonly searchResetCount: number;
+	/** Applies `text` after the search debounce. */
+	readonly setSearchText: (text: string) => void;
+	readonly setTagIds: (tagIds: readonly string[]) => void;
+	readonly setStatus: (status: StatusFilter) => void;
+	readonly clearSearch: () => void;
+	readonly clearFilters: () => void;
+}
+
+export function useLibraryFilter(): LibraryFilterControls {
+	const tags = useTagsQuery().data;
+	const [query, setQuery] = useState('');
+	const [selectedTagIds, setTagIds] = useState<readonly string[]>([]);
+	const [status, setStatus] = useState<StatusFilter>('all');
+	const [searchResetCount, setSearchResetCount] = useState(0);
+	const setSearchText = useDebouncedCallback(
+		(text: string) => setQuery(text.trim()),
+		SEARCH_DEBOUNCE_MS,
+	);
+
+	const filter = useMemo(() => {
+		// A tag that was deleted or merged while selected no longer filters.
+		const tagIds = selectedTagIds.filter((id) => tags?.some((tag) => tag.id === id));
+		return { query, tagIds, status };
+	}, [query, selectedTagIds, status, tags]);
+
+	function clearSearch(): void {
+		setSearchText.cancel();
+		setQuery('');
+		setSearchResetCount((count) => count + 1);
+	}
+
+	return {
+		filter,
+		isFiltered: query !== '' || filter.tagIds.length > 0 || status !== 'all',
+		searchResetCount,
+		setSearchText,
+		setTagIds,
+		setStatus,
+		clearSearch,
+		clearFilters() {
+			clearSearch();
+			setTagIds([]);
+			setStatus('all');
+		},
+	};
+}
