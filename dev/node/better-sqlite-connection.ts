@@ -1,7 +1,6 @@
 import type { SqlConnection, SqlValue } from '@/types/sql-connection';
 import Database from 'better-sqlite3';
 
-
 /** Opens SQLite in Node. Like expo-sqlite, it prepares each statement anew. */
 export function openBetterSqliteConnection(path = ':memory:'): SqlConnection {
 	const database = new Database(path);

@@ -25,7 +25,7 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
  * or width variant.
  */
 const FOLDABLE =
-	/[\uFF66-\uFF9D][\uFF9E\uFF9F]|[\u00A0\u00B5\u00C0-\u024F\u0300-\u036F\u03C2\u1E00-\u1EFF\u2018-\u201F\u3000\uFB00-\uFB06\uFF01-\uFFEE]/g;
+	/[\uFF66-\uFF9D][\uFF9E\uFF9F]|[\u00A0\u00B5\u00C0-\u024F\u0300-\u036F\u03C2\u1E00-\u1EFF\u2018-\u201F\u212B\u3000\uFB00-\uFB06\uFF01-\uFFEE]/g;
 
 const ACCENT = /[\u0300-\u036F]/g;
 

@@ -60,3 +60,8 @@ export async function listMatchingIds(database, filterOverrides = {}) {
 export function formatSegments(segments) {
 	return segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
 }
+
+/** Returns a body of many database pages, each of which differs between revisions. */
+export function buildRevisionBody(revision) {
+	return `revision ${revision};`.repeat(2000);
+}
