@@ -1,14 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useDatabase } from '@/providers/journal-provider';
 import { getIsPro } from '@/services/entitlement-service';
 
 export const ENTITLEMENT_QUERY_KEY = ['entitlement'] as const;
 
-export function useIsPro(): boolean {
+export function useEntitlementQuery(): UseQueryResult<boolean> {
 	const database = useDatabase();
-	return (
-		useQuery({ queryKey: ENTITLEMENT_QUERY_KEY, queryFn: () => getIsPro(database) }).data ??
-		false
-	);
+	return useQuery({ queryKey: ENTITLEMENT_QUERY_KEY, queryFn: () => getIsPro(database) });
+}
+
+/** Returns false until the entitlement has been read, which happens at launch. */
+export function useIsPro(): boolean {
+	return useEntitlementQuery().data ?? false;
 }

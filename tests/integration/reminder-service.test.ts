@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { reconcileReminder, updateReminder } from '@/services/reminder-service';
 import { getSettings } from '@/services/settings-service';

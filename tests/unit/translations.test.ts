@@ -61,7 +61,7 @@ describe('without Intl.PluralRules, as on Hermes', () => {
 		['zh', 1, '1 篇'],
 		['zh', 2, '2 篇'],
 	])('in %s, a count of %i is "%s"', (language, count, expected) => {
-		expect(getTranslator(language)('tagSettings.scriptCount', { count })).toBe(expected);
+		expect(getTranslator(language)('common.scriptCount', { count })).toBe(expected);
 	});
 
 	test.each(['en', 'zh'])('every plural in %s resolves for a count of one', (language) => {

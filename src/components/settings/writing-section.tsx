@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { Switch } from 'heroui-native/switch';
+import Bell from 'lucide-react-native/icons/bell';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Clock from 'lucide-react-native/icons/clock';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useLanguage } from '@/hooks/use-language';
+import { useIsReminderPermissionDenied, useUpdateReminder } from '@/hooks/use-reminder';
+import { useTagsQuery } from '@/hooks/use-tags-query';
+import { useDependencies } from '@/providers/dependencies-context';
+import type { Settings } from '@/types/settings';
+import { convertClockTimeToDate, formatClockTime } from '@/utils/clock-time';
+
+import { PermissionNotice } from './permission-notice';
+import { GroupedList } from '../ui/grouped-list';
+import { Icon } from '../ui/icon';
+import { ListRow } from '../ui/list-row';
+
+/** Draws the state only. The whole row is the control. */
+function SwitchIndicator({ isOn }: { readonly isOn: boolean }): ReactNode {
+	return (
+		<View aria-hidden className="pointer-events-none">
+			<Switch isSelected={isOn} accessible={false} focusable={false} />
+		</View>
+	);
+}
+
+export function WritingSection({ settings }: { readonly settings: Settings }): ReactNode {
+	const { t } = useTranslation();
+	const { DateTimePicker } = useDependencies();
+	const language = useLanguage();
+	const tagCount = useTagsQuery().data?.length;
+	const isPermissionDenied = useIsReminderPermissionDenied();
+	const { mutate: updateReminder, isPending, variables: pendingChanges } = useUpdateReminder();
+	const [isPickerOpen, setIsPickerOpen] = useState(false);
+	const { reminderEnabled, reminderTime } = isPending
+		? { ...settings, ...pendingChanges }
+		: settings;
+
+	return (
+		<GroupedList title={t('settings.writing')}>
+			<View>
+				<ListRow
+					role="switch"
+					aria-checked={reminderEnabled}
+					icon={Bell}
+					label={t('reminder.title')}
+					accessory={<SwitchIndicator isOn={reminderEnabled} />}
+					onPress={() => updateReminder({ reminderEnabled: !reminderEnabled })}
+				/>
+				{isPermissionDenied && <PermissionNotice />}
+			</View>
+			<View>
+				<ListRow
+					aria-expanded={isPickerOpen}
+					icon={Clock}
+					label={t('reminder.time')}
+					value={reminderTime}
+					accessory={
+						isPickerOpen ? (
+							<Icon glyph={ChevronDown} size={18} tone="muted" />
+						) : undefined
+					}
+					onPress={() => setIsPickerOpen(!isPickerOpen)}
+				/>
+				{isPickerOpen && (
+					<DateTimePicker
+						mode="time"
+						label={t('reminder.pickerLabel')}
+						language={language}
+						value={convertClockTimeToDate(reminderTime)}
+						onChange={(date) => updateReminder({ reminderTime: formatClockTime(date) })}
+						onClose={() => setIsPickerOpen(false)}
+					/>
+				)}
+			</View>
+			<ListRow
+				icon={Tag}
+				label={t('tagSettings.title')}
+				value={tagCount?.toString()}
+				onPress={() => router.navigate('/settings/tags')}
+			/>
+		</GroupedList>
+	);
+}
