@@ -1,6 +1,6 @@
 import journal from './meta/_journal.json';
-import m0000 from './0000_schema.sql';
-import m0001 from './0001_triggers_and_search_index.sql';
+import m0000 from './0000_initial_schema.sql';
+import m0001 from './0001_triggers_and_fts.sql';
 
   export default {
     journal,

@@ -2,9 +2,10 @@ import { and, desc, eq, isNotNull, isNull, lt, type SQL, sql } from 'drizzle-orm
 
 import type { LibraryFilter } from '@/types/library';
 
-import { scripts } from './schema';
+import { passages, scripts } from './schema';
 import { buildIndexQuery } from './search-terms';
 import type { DatabaseSession } from './session';
+import { buildTextCondition } from './text-match';
 
 interface PageRange {
 	/** Only sort keys below this value are returned. */
@@ -18,32 +19,25 @@ const STATUS_CONDITIONS = {
 	realized: isNotNull(scripts.realizedAt),
 };
 
-/** Returns the condition on a `scripts` row that alone decides whether it matches `filter`. */
+/** Returns the condition, on `scripts` joined to `passages`, that alone decides what matches. */
 function buildFilterCondition({ query, tagIds, status }: LibraryFilter): SQL | undefined {
 	const tagConditions = tagIds.map(
 		(tagId) => sql`exists (
 			select 1 from script_tags
 			where sort_key = scripts.sort_key and tag_key = (select key from tags where id = ${tagId}))`,
 	);
-	const textCondition = sql`(
-		select instr(title, ${query}) or instr(body, ${query}) from search_texts
-		where sort_key = scripts.sort_key)`;
-	return and(
-		STATUS_CONDITIONS[status],
-		...tagConditions,
-		query === '' ? undefined : textCondition,
-	);
+	const textCondition = query === '' ? undefined : buildTextCondition(query);
+	return and(STATUS_CONDITIONS[status], ...tagConditions, textCondition);
 }
 
-async function selectNewestKeys(
+async function listNewestKeys(
 	session: DatabaseSession,
-	condition: SQL | undefined,
-	limit: number,
+	{ cursor, limit }: PageRange,
 ): Promise<number[]> {
 	const rows = await session
 		.select({ sortKey: scripts.sortKey })
 		.from(scripts)
-		.where(condition)
+		.where(lt(scripts.sortKey, cursor))
 		.orderBy(desc(scripts.sortKey))
 		.limit(limit);
 	return rows.map((row) => row.sortKey);
@@ -56,36 +50,44 @@ export async function findSortKeys(
 	{ cursor, limit }: PageRange,
 ): Promise<number[]> {
 	const indexQuery = buildIndexQuery(filter);
-	if (indexQuery === null) return selectNewestKeys(session, lt(scripts.sortKey, cursor), limit);
+	if (indexQuery === null) return listNewestKeys(session, { cursor, limit });
 
-	// Both halves stream in list order and stop at `limit`; `cross join` fixes their outer table.
+	// Both halves stream in list order and stop at `limit`. `cross join` fixes the join order.
 	const condition = buildFilterCondition(filter);
 	const rows = await session.values<[number]>(sql`
 		select sort_key from (
-			select scripts.sort_key from search_index
-			cross join indexed_scripts on position = search_index.rowid
-			cross join scripts on scripts.sort_key = indexed_scripts.sort_key
+			select distinct candidates.sort_key from search_index
+			cross join indexed_passages as candidates on position = search_index.rowid
+			cross join scripts on scripts.sort_key = candidates.sort_key
+			cross join passages on passages.key = candidates.passage_key
 			where search_index match ${indexQuery}
 				and search_index.rowid <= coalesce((
-					select position from indexed_scripts where sort_key < ${cursor}
-					order by sort_key desc limit 1), 0)
+					select position from indexed_passages where sort_key < ${cursor}
+					order by sort_key desc, position desc limit 1), 0)
 				and ${condition}
 			order by search_index.rowid desc limit ${limit})
-		union all
+		union
 		select sort_key from (
-			select scripts.sort_key from pending_scripts
-			cross join scripts on scripts.sort_key = pending_scripts.sort_key
-			where pending_scripts.sort_key < ${cursor} and ${condition}
-			order by pending_scripts.sort_key desc limit ${limit})
+			select distinct candidates.sort_key from pending_passages as candidates
+			cross join scripts on scripts.sort_key = candidates.sort_key
+			cross join passages on passages.key = candidates.passage_key
+			where candidates.sort_key < ${cursor} and ${condition}
+			order by candidates.sort_key desc limit ${limit})
 		order by sort_key desc limit ${limit}`);
 	return rows.map(([sortKey]) => sortKey);
 }
 
-/** Returns the sort key of the script `id` if it matches the normalized `filter`. */
-export function findSortKeysById(
+/** Returns the sort key of the script `id` if it exists and matches the normalized `filter`. */
+export async function findSortKeyById(
 	session: DatabaseSession,
 	filter: LibraryFilter,
 	id: string,
-): Promise<number[]> {
-	return selectNewestKeys(session, and(eq(scripts.id, id), buildFilterCondition(filter)), 1);
+): Promise<number | undefined> {
+	const [row] = await session
+		.select({ sortKey: scripts.sortKey })
+		.from(scripts)
+		.innerJoin(passages, eq(passages.sortKey, scripts.sortKey))
+		.where(and(eq(scripts.id, id), buildFilterCondition(filter)))
+		.limit(1);
+	return row?.sortKey;
 }

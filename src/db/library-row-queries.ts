@@ -4,10 +4,11 @@ import type { LibraryRow } from '@/types/library';
 import { type BodyWindow, buildRowText, getWindowRange } from '@/utils/row-text';
 import { estimateSourceOffset } from '@/utils/search-text';
 
-import { scriptBodies, scripts, searchTexts } from './schema';
+import { scriptBodies, scripts } from './schema';
 import type { DatabaseSession } from './session';
 import { isOneOf } from './sql-fragments';
 import { SCRIPT_TAG_LABELS } from './tag-queries';
+import { buildFirstMatchOffset } from './text-match';
 
 /** Returns, by sort key, the text around the first match of `query` in each body that has one. */
 async function selectBodyWindows(
@@ -18,12 +19,12 @@ async function selectBodyWindows(
 	if (query === '') return new Map();
 	const matches = await session
 		.select({
-			sortKey: searchTexts.sortKey,
-			offsetAnchors: searchTexts.offsetAnchors,
-			offset: sql<number>`instr(${searchTexts.body}, ${query}) - 1`,
+			sortKey: scriptBodies.sortKey,
+			offsetAnchors: scriptBodies.offsetAnchors,
+			offset: buildFirstMatchOffset(sql`script_bodies.sort_key`, query),
 		})
-		.from(searchTexts)
-		.where(isOneOf(searchTexts.sortKey, sortKeys));
+		.from(scriptBodies)
+		.where(isOneOf(scriptBodies.sortKey, sortKeys));
 	const ranges = matches
 		.filter(({ offset }) => offset >= 0)
 		.map(({ sortKey, offset, offsetAnchors }) => {

@@ -19,6 +19,8 @@ export const scripts = sqliteTable(
 		title: text('title').notNull(),
 		/** The start of the body. */
 		excerpt: text('excerpt').notNull(),
+		/** In UTF-16 code units. */
+		bodyLength: integer('body_length').notNull(),
 		wordCount: integer('word_count').notNull(),
 		categoryId: text('category_id'),
 		promptId: text('prompt_id'),
@@ -40,36 +42,53 @@ function defineScriptReference() {
 
 export const scriptBodies = sqliteTable('script_bodies', {
 	sortKey: defineScriptReference().primaryKey(),
+	/** Maps an offset in the normalized body back to `body`. */
+	offsetAnchors: text('offset_anchors', { mode: 'json' }).$type<OffsetAnchor[]>().notNull(),
 	body: text('body').notNull(),
 });
 
-/** The title and body after `normalizeSearchText`. This copy decides every search match. */
-export const searchTexts = sqliteTable('search_texts', {
-	sortKey: defineScriptReference().primaryKey(),
-	offsetAnchors: text('offset_anchors', { mode: 'json' }).$type<OffsetAnchor[]>().notNull(),
-	title: text('title').notNull(),
-	body: text('body').notNull(),
-});
+/** The normalized text, which decides every search match. See `SearchPassage` for the columns. */
+export const passages = sqliteTable(
+	'passages',
+	{
+		key: integer('key').primaryKey(),
+		sortKey: defineScriptReference().notNull(),
+		start: integer('start').notNull(),
+		title: text('title').notNull(),
+		overlap: text('overlap').notNull(),
+		body: text('body').notNull(),
+	},
+	(table) => [index('passages_by_script').on(table.sortKey, table.start)],
+);
+
+function definePassageReference() {
+	return integer('passage_key').references(() => passages.key, { onDelete: 'cascade' });
+}
 
 /**
- * Scripts whose current text, tags and status are in the FTS5 table `search_index`, under the rowid
- * `position`. Positions are in the same order as sort keys. Triggers keep every script in either
- * this table or `pending_scripts`.
+ * Passages that are in the FTS5 table `search_index`, under the rowid `position`, with the current
+ * tags and status of their script. A higher `sortKey` always has a higher `position`. Triggers keep
+ * every passage in either this table or `pending_passages`.
  */
-export const indexedScripts = sqliteTable('indexed_scripts', {
-	position: integer('position').primaryKey(),
-	sortKey: integer('sort_key')
-		.notNull()
-		.unique()
-		.references(() => searchTexts.sortKey, { onDelete: 'cascade' }),
-});
+export const indexedPassages = sqliteTable(
+	'indexed_passages',
+	{
+		position: integer('position').primaryKey(),
+		passageKey: definePassageReference().notNull().unique(),
+		sortKey: integer('sort_key').notNull(),
+	},
+	(table) => [index('indexed_passages_by_script').on(table.sortKey)],
+);
 
-/** Scripts that wait to be indexed. Every search tests them directly. */
-export const pendingScripts = sqliteTable('pending_scripts', {
-	sortKey: integer('sort_key')
-		.primaryKey()
-		.references(() => searchTexts.sortKey, { onDelete: 'cascade' }),
-});
+/** Passages that wait to be indexed. Every search tests them directly. */
+export const pendingPassages = sqliteTable(
+	'pending_passages',
+	{
+		passageKey: definePassageReference().primaryKey(),
+		sortKey: integer('sort_key').notNull(),
+	},
+	(table) => [index('pending_passages_by_script').on(table.sortKey)],
+);
 
 export const tags = sqliteTable('tags', {
 	key: integer('key').primaryKey(),

@@ -1,11 +1,11 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Script, ScriptText } from '@/types/script';
 import { splitIntoBatches } from '@/utils/batches';
 import { buildExcerpt } from '@/utils/row-text';
-import { normalizeSearchText, normalizeWithAnchors } from '@/utils/search-text';
+import { buildSearchPassages } from '@/utils/search-passages';
 
-import { scriptBodies, scripts, searchTexts } from './schema';
+import { passages, scriptBodies, scripts } from './schema';
 import type { DatabaseSession } from './session';
 import { allocateSortKeys, getBaseSortKey } from './sort-key';
 import { insertTagLinks, SCRIPT_TAG_LABELS } from './tag-queries';
@@ -57,20 +57,24 @@ export async function selectScripts(
 	}));
 }
 
-/** Inserts the body and search text of existing `scripts` rows, which become pending. */
+/** Returns the columns of `scripts` that follow from `body`. */
+function summarizeBody(body: string): { excerpt: string; bodyLength: number } {
+	return { excerpt: buildExcerpt(body), bodyLength: body.length };
+}
+
+/** Inserts the bodies and the passages, which become pending, of existing `scripts` rows. */
 async function insertTexts(
 	session: DatabaseSession,
 	texts: readonly (ScriptText & { readonly sortKey: number })[],
 ): Promise<void> {
-	await session
-		.insert(scriptBodies)
-		.values(texts.map(({ sortKey, body }) => ({ sortKey, body })));
-	await session.insert(searchTexts).values(
-		texts.map(({ sortKey, title, body }) => {
-			const { text, offsetAnchors } = normalizeWithAnchors(body);
-			return { sortKey, title: normalizeSearchText(title), body: text, offsetAnchors };
-		}),
+	const rows = texts.map((text) => ({ ...text, ...buildSearchPassages(text) }));
+	await session.insert(scriptBodies).values(rows);
+	const passageRows = rows.flatMap((row) =>
+		row.passages.map((passage) => ({ ...passage, sortKey: row.sortKey })),
 	);
+	for (const batch of splitIntoBatches(passageRows, INSERT_BATCH_SIZE)) {
+		await session.insert(passages).values(batch);
+	}
 }
 
 /** Inserts complete scripts, whose ids must be unused. Call it inside `write`. */
@@ -83,7 +87,7 @@ export async function insertScripts(
 			session,
 			batch.map((record) => ({
 				...record,
-				excerpt: buildExcerpt(record.body),
+				...summarizeBody(record.body),
 				sortKey: record.sortKey ?? getBaseSortKey(record.updatedAt),
 			})),
 		);
@@ -96,25 +100,44 @@ export async function insertScripts(
 	}
 }
 
-/** Replaces the text of the script at `sortKey` and moves it to the position of `updatedAt`. */
-export async function replaceScriptText(
+/** The fields that an edit changes. */
+export type TextChange = Pick<Script, 'title' | 'body' | 'wordCount' | 'updatedAt'>;
+
+async function hasBody(session: DatabaseSession, sortKey: number, body: string): Promise<boolean> {
+	const condition = and(eq(scriptBodies.sortKey, sortKey), eq(scriptBodies.body, body));
+	return (await session.$count(scriptBodies, condition)) > 0;
+}
+
+/**
+ * Replaces the text of the script `id` and moves it to the position of `updatedAt`, unless the text
+ * is unchanged. Returns false if there is no such script.
+ */
+export async function updateScriptText(
 	session: DatabaseSession,
-	sortKey: number,
-	change: Pick<Script, 'title' | 'body' | 'wordCount' | 'updatedAt'>,
-): Promise<void> {
+	id: string,
+	change: TextChange,
+): Promise<boolean> {
+	const stored = await session
+		.select({ sortKey: scripts.sortKey, title: scripts.title, bodyLength: scripts.bodyLength })
+		.from(scripts)
+		.where(eq(scripts.id, id))
+		.get();
+	if (!stored) return false;
+	const { sortKey } = stored;
+	const mayBeUnchanged =
+		stored.title === change.title && stored.bodyLength === change.body.length;
+	if (mayBeUnchanged && (await hasBody(session, sortKey, change.body))) return true;
+
 	// Deleted first, so that the cascade of the new key does not rewrite the old text.
 	await session.delete(scriptBodies).where(eq(scriptBodies.sortKey, sortKey));
-	await session.delete(searchTexts).where(eq(searchTexts.sortKey, sortKey));
+	await session.delete(passages).where(eq(passages.sortKey, sortKey));
 	const rows = await allocateSortKeys(session, [
-		{
-			...change,
-			excerpt: buildExcerpt(change.body),
-			sortKey: getBaseSortKey(change.updatedAt),
-		},
+		{ ...change, ...summarizeBody(change.body), sortKey: getBaseSortKey(change.updatedAt) },
 	]);
 	await session
 		.update(scripts)
 		.set({ ...rows[0] })
 		.where(eq(scripts.sortKey, sortKey));
 	await insertTexts(session, rows);
+	return true;
 }

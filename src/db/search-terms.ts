@@ -1,23 +1,14 @@
-import { eq, sql } from 'drizzle-orm';
-
 import type { LibraryFilter, StatusFilter } from '@/types/library';
-import { listQueryNgrams, MAX_NGRAM_LENGTH, visitNgrams } from '@/utils/ngrams';
-
-import { searchTexts } from './schema';
-import type { DatabaseSession } from './session';
+import { listQueryNgrams, visitNgrams } from '@/utils/ngrams';
+import { getPassageQuery } from '@/utils/search-passages';
 
 /** Each further n-gram costs an index lookup and removes few further candidates. */
 const MAX_QUERY_NGRAM_COUNT = 8;
 
-/** Code points of a body that are read and hashed without yielding the JavaScript thread. */
-export const BODY_SLICE_LENGTH = 16_000;
-
-export interface IndexableScript {
-	readonly sortKey: number;
-	/** Normalized. */
+export interface IndexablePassage {
 	readonly title: string;
-	/** Code points in the normalized body. */
-	readonly bodyLength: number;
+	/** The passage's `body` and `overlap`. */
+	readonly text: string;
 	readonly tagIds: readonly string[];
 	readonly status: Exclude<StatusFilter, 'all'>;
 }
@@ -27,34 +18,20 @@ function getTagTerm(tagId: string): string {
 	return `tag${tagId.replace(/[^a-z0-9]/gi, '')}`;
 }
 
-/** Returns what `search_index` stores for `script`: its n-gram hashes, its tags and its status. */
-export async function buildIndexDocument(
-	session: DatabaseSession,
-	script: IndexableScript,
-): Promise<string> {
+/** Returns what `search_index` stores for a passage: n-gram hashes, tags and status. */
+export function buildIndexDocument({ title, text, tagIds, status }: IndexablePassage): string {
 	const hashes = new Set<number>();
-	const addHash = (hash: number): unknown => hashes.add(hash);
-	visitNgrams(script.title, addHash);
-	for (let start = 0; start < script.bodyLength; start += BODY_SLICE_LENGTH) {
-		// Slices overlap, so that each n-gram is whole in one of them.
-		const length = BODY_SLICE_LENGTH + MAX_NGRAM_LENGTH - 1;
-		const slice = await session
-			.select({ text: sql<string>`substr(${searchTexts.body}, ${start + 1}, ${length})` })
-			.from(searchTexts)
-			.where(eq(searchTexts.sortKey, script.sortKey))
-			.get();
-		visitNgrams(slice?.text ?? '', addHash);
-	}
-	return [...hashes, ...script.tagIds.map(getTagTerm), script.status].join(' ');
+	for (const part of [title, text]) visitNgrams(part, (hash) => hashes.add(hash));
+	return [status, ...tagIds.map(getTagTerm), Array.from(hashes).join(' ')].join(' ');
 }
 
 /**
- * Returns an FTS5 query for terms that every script matching the normalized `filter` has, or null
- * if `filter` matches everything. It holds only letters and digits, so no search text is syntax.
+ * Returns an FTS5 query for terms that some passage has in every script that matches the normalized
+ * `filter`, or null if everything matches. No search text reaches it, so none is read as syntax.
  */
 export function buildIndexQuery({ query, tagIds, status }: LibraryFilter): string | null {
 	const terms = [
-		...listQueryNgrams(query, MAX_QUERY_NGRAM_COUNT),
+		...listQueryNgrams(getPassageQuery(query), MAX_QUERY_NGRAM_COUNT),
 		...tagIds.map(getTagTerm),
 		...(status === 'all' ? [] : [status]),
 	];

@@ -1,6 +1,6 @@
 import { DatabaseError } from '@/db/database-error';
 import type { JournalDatabase } from '@/db/journal-database';
-import { findSortKeys, findSortKeysById } from '@/db/library-queries';
+import { findSortKeyById, findSortKeys } from '@/db/library-queries';
 import { selectLibraryRows } from '@/db/library-row-queries';
 import { libraryStats } from '@/db/schema';
 import type { LibraryFilter, LibraryPage, LibraryRow, LibraryStats } from '@/types/library';
@@ -39,8 +39,9 @@ export function getLibraryRow(
 ): Promise<LibraryRow | null> {
 	const normalizedFilter = normalizeFilter(filter);
 	return database.read(async (session) => {
-		const sortKeys = await findSortKeysById(session, normalizedFilter, id);
-		const [row] = await selectLibraryRows(session, sortKeys, normalizedFilter.query);
+		const sortKey = await findSortKeyById(session, normalizedFilter, id);
+		if (sortKey === undefined) return null;
+		const [row] = await selectLibraryRows(session, [sortKey], normalizedFilter.query);
 		return row ?? null;
 	});
 }

@@ -1,13 +1,13 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { DatabaseSession, JournalDatabase } from '@/db/journal-database';
-import { scriptBodies, scripts, tags } from '@/db/schema';
+import { scripts, tags } from '@/db/schema';
 import {
 	insertScripts,
-	replaceScriptText,
 	type ScriptRecord,
 	selectScripts,
 	type StoredScript,
+	updateScriptText,
 } from '@/db/script-queries';
 import { isOneOf } from '@/db/sql-fragments';
 import { ensureTag } from '@/db/tag-queries';
@@ -57,31 +57,19 @@ export async function saveScript(database: JournalDatabase, save: ScriptSave): P
 	const change = { title, body, wordCount, updatedAt: savedAt.toISOString() };
 
 	await database.write(async (session) => {
-		const existing = await session
-			.select({
-				sortKey: scripts.sortKey,
-				isUnchanged: sql<number>`${scripts.title} = ${title} and ${scriptBodies.body} = ${body}`,
-			})
-			.from(scripts)
-			.innerJoin(scriptBodies, eq(scriptBodies.sortKey, scripts.sortKey))
-			.where(eq(scripts.id, id))
-			.get();
-		if (!existing) {
-			await insertScripts(session, [
-				{
-					...change,
-					id,
-					categoryId,
-					promptId,
-					realizedAt: null,
-					realizedNote: null,
-					createdAt: change.updatedAt,
-					tagIds: [],
-				},
-			]);
-		} else if (!existing.isUnchanged) {
-			await replaceScriptText(session, existing.sortKey, change);
-		}
+		if (await updateScriptText(session, id, change)) return;
+		await insertScripts(session, [
+			{
+				...change,
+				id,
+				categoryId,
+				promptId,
+				realizedAt: null,
+				realizedNote: null,
+				createdAt: change.updatedAt,
+				tagIds: [],
+			},
+		]);
 	});
 }
 

@@ -1,11 +1,11 @@
 /** Code units in the longest n-gram. */
-export const MAX_NGRAM_LENGTH = 5;
+const MAX_NGRAM_LENGTH = 5;
 
 const MAX_WORD_NGRAM_LENGTH = 4;
 const SPACE = 0x20;
 const FIRST_CJK_CODE_UNIT = 0x2e80;
 
-/** FNV-1a, of which the top 24 bits are kept. */
+/** The constants of FNV-1a. An n-gram's hash is the top 24 bits of the result. */
 const HASH_SEED = 0x811c9dc5;
 const HASH_PRIME = 0x01000193;
 
@@ -18,7 +18,10 @@ const HASH_PRIME = 0x01000193;
  * Each rule looks only at the n-gram itself, so a substring of `text` has no n-gram that `text`
  * lacks. The search index relies on that, and stores these hashes: a change needs a migration.
  */
-export function visitNgrams(text: string, visit: (hash: number, length: number) => void): void {
+export function visitNgrams(
+	text: string,
+	visit: (hash: number, start: number, length: number) => void,
+): void {
 	for (let start = 0; start < text.length; start += 1) {
 		const isAcrossWords = text.charCodeAt(start + 2) === SPACE;
 		const maxLength = Math.min(
@@ -33,16 +36,25 @@ export function visitNgrams(text: string, visit: (hash: number, length: number) 
 			hash ^= hash >>> 15;
 			isWithinWord &&= codeUnit > SPACE && codeUnit < FIRST_CJK_CODE_UNIT;
 			if (length <= 2 || isWithinWord || length === MAX_NGRAM_LENGTH)
-				visit(hash >>> 8, length);
+				visit(hash >>> 8, start, length);
 			else if (!isAcrossWords) break;
 		}
 	}
 }
 
-/** Returns up to `maxCount` distinct n-gram hashes of `query`, the longest and so rarest first. */
+/**
+ * Returns up to `maxCount` distinct n-gram hashes of `query`, the longest and so rarest first. An
+ * n-gram inside another one is left out: it would cost an index lookup and exclude nothing.
+ */
 export function listQueryNgrams(query: string, maxCount: number): number[] {
-	const ngrams: { hash: number; length: number }[] = [];
-	visitNgrams(query, (hash, length) => ngrams.push({ hash, length }));
+	const ngrams: { hash: number; start: number; length: number }[] = [];
+	let coveredLength = 0;
+	visitNgrams(query, (hash, start, length) => {
+		if (start + length <= coveredLength) return;
+		if (ngrams.at(-1)?.start === start) ngrams.pop();
+		ngrams.push({ hash, start, length });
+		coveredLength = start + length;
+	});
 	ngrams.sort((first, second) => second.length - first.length);
 	return [...new Set(ngrams.map(({ hash }) => hash))].slice(0, maxCount);
 }

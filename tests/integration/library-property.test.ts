@@ -19,6 +19,7 @@ import {
 	renameTag,
 	setScriptTags,
 } from '@/services/tag-service';
+import { PASSAGE_LENGTH } from '@/utils/search-passages';
 import { normalizeSearchText } from '@/utils/search-text';
 
 import {
@@ -43,12 +44,15 @@ const FRAGMENTS = [
 
 const textOf = (constraints) =>
 	fc.array(fc.constantFrom(...FRAGMENTS), constraints).map((parts) => parts.join(''));
+const shortBody = textOf({ maxLength: 30, size: 'max' });
+/** Has two passages, with random text across their boundary. */
+const longBody = shortBody.map((text) => '.'.repeat(PASSAGE_LENGTH - 10) + text);
 const tagName = fc.constantFrom(...TAG_NAMES);
 const tagNames = fc.subarray(TAG_NAMES);
 /** Few distinct instants, in any order: equal timestamps and a clock set back are both common. */
 const content = fc.record({
 	title: textOf({ maxLength: 3 }),
-	body: textOf({ maxLength: 30, size: 'max' }),
+	body: fc.oneof({ arbitrary: shortBody, weight: 15 }, longBody),
 	savedAfterMs: fc.nat(12),
 });
 const importedContents = (constraints) =>
@@ -280,14 +284,14 @@ test('stats and tag counts equal the oracle', () =>
 		);
 	}));
 
-test('indexing ends with every script in the index, in list order', () =>
+test('indexing ends with every passage in the index, in list order', () =>
 	checkRandomLibraries(12, async (library) => {
 		await library.indexAll();
 
 		const selectValues = (query) => library.database.read((session) => session.values(query));
 		expect(
 			await selectValues(sql`
-				select sort_key from search_index left join indexed_scripts on position = search_index.rowid
+				select sort_key from search_index left join indexed_passages on position = search_index.rowid
 				order by search_index.rowid`),
-		).toEqual(await selectValues(sql`select sort_key from scripts order by sort_key`));
+		).toEqual(await selectValues(sql`select sort_key from passages order by sort_key`));
 	}));

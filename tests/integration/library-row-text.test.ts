@@ -113,6 +113,15 @@ describe('with a query', () => {
 		expect(snippet).toMatch(/^….{0,26} \[CAFE\u0301\] opened$/u);
 	});
 
+	test('highlights the whole of a long query', async () => {
+		const query = 'I signed the lease, '.repeat(20).trim();
+		const body = `${'海'.repeat(9000)}${query} done`;
+
+		const [, snippet] = await getRowText({ title: 'Title', body, query });
+
+		expect(snippet).toBe(`…${'海'.repeat(13)}[${query}] done`);
+	});
+
 	test('shows the match early in well-formed text, whatever surrounds it', async () => {
 		const text = fc.string({
 			unit: fc.constantFrom(...'ab \n.ßﬃ\u0301家。🎉'),

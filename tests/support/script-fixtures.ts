@@ -1,67 +1,59 @@
-import { listLibraryPage } from '@/services/library-service';
-import { saveScript } from '@/services/script-service';
-import { calculateWordCount } from '@/utils/word-count';
+import { randomUUID } from 'node:crypto';
 
-export const START_TIME = Date.UTC(2026, 2, 1);
+import { screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
-export function buildFilter(overrides = {}) {
-	return { query: '', tagIds: [], status: 'all', ...overrides };
+import { importScripts, listScriptsByCreation } from '@/services/script-service';
+
+import { createTestDevice, renderApp } from './render-app';
+
+const FIRST_SCRIPT_TIME = Date.parse('2026-10-07T12:00:00Z');
+
+/** Launches the app on a library of `scripts`, which are given in list order, newest first. */
+export async function renderLibrary(scripts, options = {}) {
+	const device = await createTestDevice();
+	await importScripts(
+		device.database,
+		scripts.map((script, index) => {
+			const timestamp = new Date(FIRST_SCRIPT_TIME - index * 1000).toISOString();
+			return {
+				id: randomUUID(),
+				title: '',
+				body: '',
+				categoryId: null,
+				promptId: null,
+				realizedAt: null,
+				realizedNote: null,
+				createdAt: timestamp,
+				updatedAt: timestamp,
+				tagNames: [],
+				...script,
+			};
+		}),
+	);
+	return renderApp({ ...options, device });
 }
 
-/** Saves a script as the editor would, `savedAfterMs` after `START_TIME`. */
-export function saveTestScript(database, { id, body = '', savedAfterMs = 0, ...overrides }) {
-	return saveScript(database, {
-		id,
-		title: '',
-		body,
-		wordCount: calculateWordCount(body),
-		categoryId: null,
-		promptId: null,
-		savedAt: new Date(START_TIME + savedAfterMs),
-		...overrides,
-	});
+/** Returns the stored scripts, oldest first. */
+export async function readScripts(device) {
+	return (await listScriptsByCreation(device.database, { cursor: null, limit: 1000 })).scripts;
 }
 
-/** Returns an argument for `importScripts`, written `savedAfterMs` after `START_TIME`. */
-export function buildImportedScript({ id, savedAfterMs = 0, ...overrides }) {
-	const timestamp = new Date(START_TIME + savedAfterMs).toISOString();
-	return {
-		id,
-		title: '',
-		body: '',
-		categoryId: null,
-		promptId: null,
-		realizedAt: null,
-		realizedNote: null,
-		createdAt: timestamp,
-		updatedAt: timestamp,
-		tagNames: [],
-		...overrides,
-	};
+export async function readBodies(device) {
+	return (await readScripts(device)).map((script) => script.body);
 }
 
-export async function listAllPages(database, filterOverrides = {}) {
-	const filter = buildFilter(filterOverrides);
-	const pages = [];
-	let cursor = null;
-	do {
-		const page = await listLibraryPage(database, { filter, cursor });
-		pages.push(page.rows);
-		cursor = page.nextCursor;
-	} while (cursor !== null);
-	return pages;
+/** FlashList recycles its cells, so their order in the tree is not their order on the screen. */
+function getCellTop(element) {
+	const { position, top } = StyleSheet.flatten(element.props.style) ?? {};
+	return position === 'absolute' ? top : getCellTop(element.parent);
 }
 
-export async function listMatchingIds(database, filterOverrides = {}) {
-	return (await listAllPages(database, filterOverrides)).flat().map((row) => row.id);
-}
-
-/** Joins text segments, with each match in square brackets. */
-export function formatSegments(segments) {
-	return segments.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
-}
-
-/** Returns a body of many database pages, each of which differs between revisions. */
-export function buildRevisionBody(revision) {
-	return `revision ${revision};`.repeat(2000);
+/** Returns the headings of the rendered library rows. Only rows have accessibility actions. */
+export function getRowHeadings() {
+	return screen
+		.queryAllByRole('button')
+		.filter((button) => button.props.accessibilityActions?.length > 0)
+		.sort((first, second) => getCellTop(first) - getCellTop(second))
+		.map((button) => button.props.accessibilityLabel);
 }

@@ -38,25 +38,25 @@ CREATE VIRTUAL TABLE search_index USING fts5(
 	contentless_delete = 1
 );
 --> statement-breakpoint
-CREATE TRIGGER queue_inserted_text AFTER INSERT ON search_texts BEGIN
-	INSERT INTO pending_scripts (sort_key) VALUES (new.sort_key);
+CREATE TRIGGER queue_inserted_passage AFTER INSERT ON passages BEGIN
+	INSERT INTO pending_passages (passage_key, sort_key) VALUES (new.key, new.sort_key);
 END;
 --> statement-breakpoint
-CREATE TRIGGER dequeue_indexed_script AFTER INSERT ON indexed_scripts BEGIN
-	DELETE FROM pending_scripts WHERE sort_key = new.sort_key;
+CREATE TRIGGER dequeue_indexed_passage AFTER INSERT ON indexed_passages BEGIN
+	DELETE FROM pending_passages WHERE passage_key = new.passage_key;
 END;
 --> statement-breakpoint
-CREATE TRIGGER queue_unindexed_script AFTER DELETE ON indexed_scripts BEGIN
+CREATE TRIGGER queue_unindexed_passage AFTER DELETE ON indexed_passages BEGIN
 	DELETE FROM search_index WHERE rowid = old.position;
-	INSERT INTO pending_scripts (sort_key)
-		SELECT sort_key FROM search_texts WHERE sort_key = old.sort_key;
+	INSERT INTO pending_passages (passage_key, sort_key)
+		SELECT key, sort_key FROM passages WHERE key = old.passage_key;
 END;
 --> statement-breakpoint
 -- Removing a tag needs no trigger: the index may list too many candidates, never too few.
 CREATE TRIGGER unindex_tagged_script AFTER INSERT ON script_tags BEGIN
-	DELETE FROM indexed_scripts WHERE sort_key = new.sort_key;
+	DELETE FROM indexed_passages WHERE sort_key = new.sort_key;
 END;
 --> statement-breakpoint
 CREATE TRIGGER unindex_realized_script AFTER UPDATE OF realized_at ON scripts BEGIN
-	DELETE FROM indexed_scripts WHERE sort_key = new.sort_key;
+	DELETE FROM indexed_passages WHERE sort_key = new.sort_key;
 END;

@@ -7,13 +7,15 @@ CREATE TABLE `entitlement` (
 	CONSTRAINT "entitlement_single_row" CHECK(id = 1)
 );
 --> statement-breakpoint
-CREATE TABLE `indexed_scripts` (
+CREATE TABLE `indexed_passages` (
 	`position` integer PRIMARY KEY NOT NULL,
+	`passage_key` integer NOT NULL,
 	`sort_key` integer NOT NULL,
-	FOREIGN KEY (`sort_key`) REFERENCES `search_texts`(`sort_key`) ON UPDATE no action ON DELETE cascade
+	FOREIGN KEY (`passage_key`) REFERENCES `passages`(`key`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `indexed_scripts_sort_key_unique` ON `indexed_scripts` (`sort_key`);--> statement-breakpoint
+CREATE UNIQUE INDEX `indexed_passages_passage_key_unique` ON `indexed_passages` (`passage_key`);--> statement-breakpoint
+CREATE INDEX `indexed_passages_by_script` ON `indexed_passages` (`sort_key`);--> statement-breakpoint
 CREATE TABLE `library_stats` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`script_count` integer DEFAULT 0 NOT NULL,
@@ -21,13 +23,27 @@ CREATE TABLE `library_stats` (
 	CONSTRAINT "library_stats_single_row" CHECK(id = 1)
 );
 --> statement-breakpoint
-CREATE TABLE `pending_scripts` (
-	`sort_key` integer PRIMARY KEY NOT NULL,
-	FOREIGN KEY (`sort_key`) REFERENCES `search_texts`(`sort_key`) ON UPDATE no action ON DELETE cascade
+CREATE TABLE `passages` (
+	`key` integer PRIMARY KEY NOT NULL,
+	`sort_key` integer NOT NULL,
+	`start` integer NOT NULL,
+	`title` text NOT NULL,
+	`overlap` text NOT NULL,
+	`body` text NOT NULL,
+	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE INDEX `passages_by_script` ON `passages` (`sort_key`,`start`);--> statement-breakpoint
+CREATE TABLE `pending_passages` (
+	`passage_key` integer PRIMARY KEY NOT NULL,
+	`sort_key` integer NOT NULL,
+	FOREIGN KEY (`passage_key`) REFERENCES `passages`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `pending_passages_by_script` ON `pending_passages` (`sort_key`);--> statement-breakpoint
 CREATE TABLE `script_bodies` (
 	`sort_key` integer PRIMARY KEY NOT NULL,
+	`offset_anchors` text NOT NULL,
 	`body` text NOT NULL,
 	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
 );
@@ -46,6 +62,7 @@ CREATE TABLE `scripts` (
 	`id` text NOT NULL,
 	`title` text NOT NULL,
 	`excerpt` text NOT NULL,
+	`body_length` integer NOT NULL,
 	`word_count` integer NOT NULL,
 	`category_id` text,
 	`prompt_id` text,
@@ -57,14 +74,6 @@ CREATE TABLE `scripts` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `scripts_id_unique` ON `scripts` (`id`);--> statement-breakpoint
 CREATE INDEX `scripts_by_creation` ON `scripts` (`created_at`,`id`);--> statement-breakpoint
-CREATE TABLE `search_texts` (
-	`sort_key` integer PRIMARY KEY NOT NULL,
-	`offset_anchors` text NOT NULL,
-	`title` text NOT NULL,
-	`body` text NOT NULL,
-	FOREIGN KEY (`sort_key`) REFERENCES `scripts`(`sort_key`) ON UPDATE cascade ON DELETE cascade
-);
---> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`reminder_enabled` integer DEFAULT false NOT NULL,
