@@ -13,7 +13,7 @@ import { getScript } from '@/services/script-service';
 import { indexPendingScripts } from '@/services/search-index-service';
 
 import { openBetterSqliteConnection } from '../../dev/node/better-sqlite-connection';
-import { buildRevisionBody, listMatchingIds, saveTestScript } from '../support/script-fixtures';
+import { buildRevisionBody, listMatchingIds, saveTestScript } from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 let directory;

@@ -13,7 +13,7 @@ import { getSettings } from '@/services/settings-service';
 
 import { openBetterSqliteConnection } from '../../dev/node/better-sqlite-connection';
 import journal from '../../drizzle/meta/_journal.json';
-import { saveTestScript } from '../support/script-fixtures';
+import { saveTestScript } from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 const BREAKPOINT = '--> statement-breakpoint';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { indexNextBatch } from '@/db/search-index';
 import { getLibraryRow, getLibraryStats } from '@/services/library-service';
@@ -28,7 +28,7 @@ import {
 	listAllPages,
 	saveTestScript,
 	START_TIME,
-} from '../support/script-fixtures';
+} from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 const TAG_NAMES = ['work', 'home', '健康'];

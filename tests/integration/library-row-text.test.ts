@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getLibraryRow } from '@/services/library-service';
 
 import { openBetterSqliteConnection } from '../../dev/node/better-sqlite-connection';
-import { buildFilter, formatSegments, saveTestScript } from '../support/script-fixtures';
+import { buildFilter, formatSegments, saveTestScript } from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 let connection;

@@ -13,7 +13,7 @@ import {
 	listAllPages,
 	listMatchingIds,
 	saveTestScript,
-} from '../support/script-fixtures';
+} from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 let database;

@@ -20,7 +20,7 @@ import {
 } from '@/services/tag-service';
 import { formatCalendarDate } from '@/utils/calendar-date';
 
-import { buildImportedScript, listMatchingIds, saveTestScript } from '../support/script-fixtures';
+import { buildImportedScript, listMatchingIds, saveTestScript } from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 let database;

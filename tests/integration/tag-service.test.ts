@@ -8,7 +8,7 @@ import {
 	setScriptTags,
 } from '@/services/tag-service';
 
-import { buildImportedScript, listMatchingIds } from '../support/script-fixtures';
+import { buildImportedScript, listMatchingIds } from '../support/service-fixtures';
 import { openTestDatabase } from '../support/test-database';
 
 let database;

@@ -6,7 +6,7 @@ import { writeSync } from 'node:fs';
 
 import { indexPendingScripts } from '@/services/search-index-service';
 
-import { buildRevisionBody, saveTestScript } from './script-fixtures';
+import { buildRevisionBody, saveTestScript } from './service-fixtures';
 import { openTestDatabase } from './test-database';
 import { openBetterSqliteConnection } from '../../dev/node/better-sqlite-connection';
 
