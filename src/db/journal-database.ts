@@ -35,6 +35,10 @@ const PRAGMAS = [
 	'synchronous = full',
 	'secure_delete = on',
 	'temp_store = memory',
+	// 8 MB of page cache, whatever the size of the library.
+	'cache_size = -8000',
+	// Shrinks the WAL file to 16 MB after a large transaction.
+	'journal_size_limit = 16000000',
 ];
 
 /** Configures and migrates the database. On failure it closes `connection` and changes no data. */

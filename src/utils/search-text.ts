@@ -21,11 +21,11 @@ const REPLACEMENTS: Readonly<Record<string, string>> = {
 
 /**
  * What may differ from its search form by more than case: a half-width kana with its voicing mark,
- * or one no-break space, micro sign, Latin letter, accent, final sigma, curly quote, Latin ligature
+ * or one no-break space, micro sign, Latin letter, accent, sigma, curly quote, Latin ligature
  * or width variant.
  */
 const FOLDABLE =
-	/[\uFF66-\uFF9D][\uFF9E\uFF9F]|[\u00A0\u00B5\u00C0-\u024F\u0300-\u036F\u03C2\u1E00-\u1EFF\u2018-\u201F\u212B\u3000\uFB00-\uFB06\uFF01-\uFFEE]/g;
+	/[\uFF66-\uFF9D][\uFF9E\uFF9F]|[\u00A0\u00B5\u00C0-\u024F\u0300-\u036F\u03A3\u03C2\u1E00-\u1EFF\u2018-\u201F\u212B\u3000\uFB00-\uFB06\uFF01-\uFFEE]/g;
 
 const ACCENT = /[\u0300-\u036F]/g;
 
@@ -72,8 +72,8 @@ function foldText(source: string): { text: string; lengthChanges: LengthChange[]
 		}
 		return replacement;
 	});
-	// İ, the only letter that grows in lower case, is folded by now. A word-final Σ becomes ς.
-	return { text: folded.toLowerCase().replaceAll('ς', 'σ'), lengthChanges };
+	// İ and Σ are folded by now, so lower-casing changes no length and depends on no context.
+	return { text: folded.toLowerCase(), lengthChanges };
 }
 
 /** Removes differences of case, Latin accents, character width and quote style. */
