@@ -9,7 +9,7 @@ import { useTagsQuery } from './use-tags-query';
 export interface LibraryFilterControls {
 	readonly filter: LibraryFilter;
 	readonly isFiltered: boolean;
-	/** Increases when the search is cleared, so that the uncontrolled search field is remounted. */
+	/** Increases when the filters are cleared, so that the uncontrolled search field is remounted. */
 	readonly searchResetCount: number;
 	/** Applies `text` after the search debounce. */
 	readonly setSearchText: (text: string) => void;
@@ -39,7 +39,6 @@ export function useLibraryFilter(): LibraryFilterControls {
 	function clearSearch(): void {
 		setSearchText.cancel();
 		setQuery('');
-		setSearchResetCount((count) => count + 1);
 	}
 
 	return {
@@ -52,6 +51,7 @@ export function useLibraryFilter(): LibraryFilterControls {
 		clearSearch,
 		clearFilters() {
 			clearSearch();
+			setSearchResetCount((count) => count + 1);
 			setTagIds([]);
 			setStatus('all');
 		},

@@ -23,4 +23,3 @@ jest.mock('uniwind', () => ({
 }));
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
-jest.mock('expo-haptics');

@@ -8,15 +8,24 @@ import { TextField } from '../ui/text-field';
 
 interface SearchFieldProps {
 	readonly onChangeText: (text: string) => void;
-	/** The owner clears the field by changing its `key`. */
 	readonly onClear: () => void;
 }
 
 export function SearchField({ onChangeText, onClear }: SearchFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const [hasText, setHasText] = useState(false);
+	const [clearCount, setClearCount] = useState(0);
+
+	function clearText(): void {
+		setHasText(false);
+		setClearCount(clearCount + 1);
+		onClear();
+	}
+
 	return (
 		<TextField
+			key={clearCount}
+			autoFocus={clearCount > 0}
 			role="searchbox"
 			icon={Search}
 			label={t('library.search')}
@@ -33,7 +42,7 @@ export function SearchField({ onChangeText, onClear }: SearchFieldProps): ReactN
 						icon={X}
 						tone="muted"
 						label={t('library.clearSearch')}
-						onPress={onClear}
+						onPress={clearText}
 					/>
 				)
 			}

@@ -45,6 +45,8 @@ export function TagPickerSheet({
 	const [addedTags, setAddedTags] = useState<readonly Tag[]>([]);
 	const [selectedIds, setSelectedIds] = useState(initialTagIds);
 	const [text, setText] = useState('');
+	/** True once a chip was toggled after typing, which shows that the text was a search. */
+	const [isTextSearch, setIsTextSearch] = useState(false);
 	const [submitCount, setSubmitCount] = useState(0);
 
 	const addedIds = addedTags.map((tag) => tag.id);
@@ -77,9 +79,7 @@ export function TagPickerSheet({
 	}
 
 	async function finishSelection(): Promise<void> {
-		// Text that matches listed tags was a search. Any other text is a name yet to be added.
-		const isSearch = isNewName && matchingTags.length > 0;
-		if (isSearch || (await submitTypedName())) onDone();
+		if (isTextSearch || (await submitTypedName())) onDone();
 	}
 
 	function getHint(): string | null {
@@ -101,7 +101,11 @@ export function TagPickerSheet({
 				autoFocus={submitCount > 0}
 				autoCapitalize="none"
 				enterKeyHint="done"
-				onChangeText={setText}
+				submitBehavior="submit"
+				onChangeText={(typedText) => {
+					setText(typedText);
+					setIsTextSearch(false);
+				}}
 				onSubmitEditing={() => void submitTypedName()}
 			/>
 			<View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
@@ -119,7 +123,10 @@ export function TagPickerSheet({
 						count={isAssigning ? undefined : tag.scriptCount}
 						icon={selectedIds.includes(tag.id) ? Check : undefined}
 						isSelected={selectedIds.includes(tag.id)}
-						onPress={() => selectTags(toggleItem(selectedIds, tag.id))}
+						onPress={() => {
+							selectTags(toggleItem(selectedIds, tag.id));
+							setIsTextSearch(true);
+						}}
 					/>
 				))}
 				{hint !== null && (
