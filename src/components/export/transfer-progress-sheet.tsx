@@ -1,5 +1,5 @@
 import { Spinner } from 'heroui-native/spinner';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
@@ -12,19 +12,11 @@ import { AppText } from '../ui/app-text';
 import { PillButton } from '../ui/pill-button';
 import { SheetHeader } from '../ui/sheet-header';
 
-/** The part of the bar that each phase fills, in percent. Printing reports no progress. */
-const PHASE_RANGES: Record<TransferProgress['phase'], readonly [start: number, end: number]> = {
-	checking: [0, 10],
-	copying: [10, 90],
-	printing: [90, 100],
-};
-
-function calculatePercent(progress: TransferProgress | null): number {
-	if (progress === null) return 0;
-	const [start, end] = PHASE_RANGES[progress.phase];
-	return Math.round(
-		start + ((end - start) * progress.completedCount) / Math.max(progress.totalCount, 1),
-	);
+/** Returns undefined while printing, since the renderer reports no progress. */
+function calculatePercent(progress: TransferProgress | null): number | undefined {
+	if (progress?.phase === 'printing') return undefined;
+	if (progress?.phase !== 'copying') return 0;
+	return Math.round((100 * progress.completedCount) / Math.max(progress.totalCount, 1));
 }
 
 interface TransferProgressSheetProps {
@@ -41,6 +33,7 @@ export function TransferProgressSheet({
 }: TransferProgressSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const progress = useStore(progressStore);
+	const [isCancelling, setIsCancelling] = useState(false);
 	const spinnerColor = useThemeColor('muted');
 	const title = t(`export.progress.${kind}`);
 	const percent = calculatePercent(progress);
@@ -50,20 +43,22 @@ export function TransferProgressSheet({
 		<>
 			<SheetHeader title={title} />
 			<View className="gap-3 pb-2">
-				<View
-					accessible
-					role="progressbar"
-					aria-label={title}
-					aria-valuemin={0}
-					aria-valuemax={100}
-					aria-valuenow={percent}
-					className="h-2 overflow-hidden rounded-full bg-default"
-				>
+				{percent !== undefined && (
 					<View
-						className="h-full rounded-full bg-foreground"
-						style={{ width: `${percent}%` }}
-					/>
-				</View>
+						accessible
+						role="progressbar"
+						aria-label={title}
+						aria-valuemin={0}
+						aria-valuemax={100}
+						aria-valuenow={percent}
+						className="h-2 overflow-hidden rounded-full bg-default"
+					>
+						<View
+							className="h-full rounded-full bg-foreground"
+							style={{ width: `${percent}%` }}
+						/>
+					</View>
+				)}
 				<View className="flex-row items-center gap-2">
 					<Spinner size="sm" color={spinnerColor} aria-hidden />
 					<AppText variant="detail" tone="muted" className="flex-1">
@@ -73,7 +68,15 @@ export function TransferProgressSheet({
 					</AppText>
 				</View>
 			</View>
-			<PillButton variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+			<PillButton
+				variant="secondary"
+				label={t('common.cancel')}
+				isDisabled={isCancelling}
+				onPress={() => {
+					setIsCancelling(true);
+					onCancel();
+				}}
+			/>
 		</>
 	);
 }

@@ -2,8 +2,8 @@ import type { FileSharer, TemporaryFile } from '@/types/file-sharer';
 
 import { throwIfCancelled, TransferError } from './transfer-error';
 
-const BASE_TIMEOUT_MS = 20_000;
-const TIMEOUT_MS_PER_CHARACTER = 0.03;
+const BASE_TIMEOUT_MS = 10_000;
+const TIMEOUT_MS_PER_CHARACTER = 0.06;
 
 /**
  * Prints `html`, giving up on cancellation or after a timeout that grows with its length. The
