@@ -1,11 +1,8 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
-const PREVIEW_URL = 'http://localhost:8081';
+import { findChromiumPath } from './dev/node/chromium-path';
 
-const chromiumPath =
-	process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+const PREVIEW_URL = 'http://localhost:8081';
 
 export default defineConfig({
 	timeout: 120_000,
@@ -17,7 +14,7 @@ export default defineConfig({
 		baseURL: PREVIEW_URL,
 		viewport: { width: 390, height: 844 },
 		actionTimeout: 30_000,
-		launchOptions: { executablePath: chromiumPath },
+		launchOptions: { executablePath: findChromiumPath() },
 	},
 	projects: [
 		{ name: 'e2e', testDir: 'tests/e2e' },

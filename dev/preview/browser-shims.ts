@@ -1,6 +1,6 @@
 import { AccessibilityInfo, TextInput } from 'react-native';
 
-/** Makes the browser's text fields look and grow like a phone's. */
+/** Makes the browser's text fields and screens behave like a phone's. */
 const STYLESHEET = `
 	input:focus, textarea:focus, [tabindex]:focus:not(:focus-visible) { outline: none; }
 	textarea { resize: none; field-sizing: content; }
@@ -8,6 +8,8 @@ const STYLESHEET = `
 		margin: 8px 0; padding: 12px 16px; border-radius: 16px;
 		font: 16px GoogleSansFlex_400Regular; color: var(--foreground); background: var(--default);
 	}
+	/* A covered screen keeps its layout, and with it the list's scroll position. */
+	[aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
 	html.dark { color-scheme: dark; }
 	* { scrollbar-width: none; }
 `;

@@ -1,10 +1,13 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
+import { LARGE_TEXT_STYLESHEET } from './large-text';
 import { type PreviewApp, test } from '../support/preview-app';
+import { findSmallTargets } from '../support/touch-targets';
 
 const DEVICES = {
 	small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 	phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+	large: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
 	portrait: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
 	landscape: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
 };
@@ -31,8 +34,13 @@ export function defineScene(
 						const session = await page.context().newCDPSession(page);
 						await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 						await app.launch();
+						if (device === 'large')
+							await page.addStyleTag({ content: LARGE_TEXT_STYLESHEET });
 						await play(app, async (stateName, capturedPage = page) => {
 							await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+							expect
+								.soft(await findSmallTargets(capturedPage), stateName)
+								.toEqual([]);
 							await capturedPage.screenshot({
 								path: `screenshots/${variant}/${stateName}.png`,
 								style: '[aria-label="Control panel"], .__expo_fast_refresh { visibility: hidden }',
