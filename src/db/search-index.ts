@@ -48,7 +48,7 @@ async function selectOldestPending(session: DatabaseSession): Promise<PendingPas
 	}));
 }
 
-/** Makes the indexed passages from `position` on pending, up to a limit, to free their positions. */
+/** Frees `position` and those just after it by making their passages pending. */
 async function displacePassages(session: DatabaseSession, position: number): Promise<void> {
 	await session.run(sql`
 		delete from indexed_passages

@@ -23,7 +23,7 @@ export function buildFirstMatchOffset(sortKey: SQL, query: string): SQL<number> 
 		order by start limit 1), -1)`;
 }
 
-/** Returns a condition that holds for some passage of a script exactly if the script has `query`. */
+/** Returns a condition that some passage of a script meets exactly if the script has `query`. */
 export function buildTextCondition(query: string): SQL {
 	const passageQuery = getPassageQuery(query);
 	const bodyCondition =

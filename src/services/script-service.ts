@@ -24,7 +24,7 @@ export interface ScriptSave extends ScriptText, ScriptOrigin {
 /** What `undoScriptDeletion` needs to restore a script. */
 export type DeletedScript = StoredScript;
 
-/** A complete script. It is realized if `realizedAt` is set, and its words are counted on import. */
+/** A complete script, realized if `realizedAt` is set. Its words are counted on import. */
 export interface ImportedScript extends Omit<Script, 'wordCount' | 'isRealized' | 'tags'> {
 	readonly tagNames: readonly string[];
 }

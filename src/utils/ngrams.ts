@@ -1,6 +1,3 @@
-/** Code units in the longest n-gram. */
-const MAX_NGRAM_LENGTH = 5;
-
 const MAX_WORD_NGRAM_LENGTH = 4;
 const SPACE = 0x20;
 const FIRST_CJK_CODE_UNIT = 0x2e80;
@@ -9,11 +6,18 @@ const FIRST_CJK_CODE_UNIT = 0x2e80;
 const HASH_SEED = 0x811c9dc5;
 const HASH_PRIME = 0x01000193;
 
+/** Returns the length of the n-gram from `start` that spans a space, if there is one. */
+function getPhraseNgramLength(text: string, start: number): number | undefined {
+	if (text.charCodeAt(start + 1) === SPACE) return 4;
+	return text.charCodeAt(start + 2) === SPACE ? 5 : undefined;
+}
+
 /**
  * Calls `visit` with the hash of each indexed n-gram of `text`. Those are:
  * - every run of 1 or 2 code units, which covers a Chinese word;
  * - every run of 3 or 4 letters within a word of an alphabetic script;
- * - every run of 5 with a space in the middle, which tells a phrase from its separate words.
+ * - every space with 1 or 2 code units before it and 2 after it, which tells a phrase from its
+ *   separate words.
  *
  * Each rule looks only at the n-gram itself, so a substring of `text` has no n-gram that `text`
  * lacks. The search index relies on that, and stores these hashes: a change needs a migration.
@@ -23,11 +27,8 @@ export function visitNgrams(
 	visit: (hash: number, start: number, length: number) => void,
 ): void {
 	for (let start = 0; start < text.length; start += 1) {
-		const isAcrossWords = text.charCodeAt(start + 2) === SPACE;
-		const maxLength = Math.min(
-			isAcrossWords ? MAX_NGRAM_LENGTH : MAX_WORD_NGRAM_LENGTH,
-			text.length - start,
-		);
+		const phraseLength = getPhraseNgramLength(text, start);
+		const maxLength = Math.min(phraseLength ?? MAX_WORD_NGRAM_LENGTH, text.length - start);
 		let hash = HASH_SEED;
 		let isWithinWord = true;
 		for (let length = 1; length <= maxLength; length += 1) {
@@ -35,9 +36,8 @@ export function visitNgrams(
 			hash = Math.imul(hash ^ codeUnit, HASH_PRIME);
 			hash ^= hash >>> 15;
 			isWithinWord &&= codeUnit > SPACE && codeUnit < FIRST_CJK_CODE_UNIT;
-			if (length <= 2 || isWithinWord || length === MAX_NGRAM_LENGTH)
+			if (length <= 2 || isWithinWord || length === phraseLength)
 				visit(hash >>> 8, start, length);
-			else if (!isAcrossWords) break;
 		}
 	}
 }

@@ -122,7 +122,7 @@ export function buildRowText({
 }: RowSource): Pick<LibraryRow, 'heading' | 'snippet'> {
 	const hasTitle = title.trim() !== '';
 	const snippetStart = hasTitle ? 0 : measureHeading(excerpt);
-	const matches = bodyWindow ? findMatchRanges(excerpt, query) : [];
+	const matches = bodyWindow?.isAtBodyStart ? findMatchRanges(excerpt, query) : [];
 	const [firstMatch] = matches;
 	const showsFirstMatch = firstMatch && fitsUncut(excerpt.slice(snippetStart, firstMatch.start));
 	return {

@@ -1,4 +1,4 @@
-/** Code units from here on (CJK, full-width forms, emoji halves) are about two Latin letters wide. */
+/** Characters from here on (CJK, full-width forms, emoji) are about two Latin letters wide. */
 const FIRST_WIDE_CODE_UNIT = 0x2e80;
 
 const LOW_SURROGATE = /[\uDC00-\uDFFF]/;
@@ -10,7 +10,7 @@ function getCodeUnitWidth(text: string, offset: number): number {
 	return codeUnit >= FIRST_WIDE_CODE_UNIT && !isSurrogate ? 2 : 1;
 }
 
-/** Returns the longest prefix of `text` within `maxLength` code units that splits no surrogate pair. */
+/** Cuts `text` to at most `maxLength` code units without splitting a surrogate pair. */
 export function truncateText(text: string, maxLength: number): string {
 	return text.slice(0, LOW_SURROGATE.test(text.charAt(maxLength)) ? maxLength - 1 : maxLength);
 }
