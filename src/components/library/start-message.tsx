@@ -3,7 +3,6 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { LANDSCAPES } from '@/constants/landscapes';
 import { useOpenScript } from '@/hooks/use-open-script';
@@ -11,9 +10,6 @@ import { useOpenScript } from '@/hooks/use-open-script';
 import { Landscape } from '../ui/landscape';
 import { PillButton } from '../ui/pill-button';
 import { StatusMessage } from '../ui/status-message';
-
-/** In a shorter window, the picture would push the buttons out of view. */
-const PICTURE_MIN_WINDOW_HEIGHT = 660;
 
 interface StartMessageProps {
 	readonly title: string;
@@ -24,14 +20,9 @@ interface StartMessageProps {
 export function StartMessage({ title, message }: StartMessageProps): ReactNode {
 	const { t } = useTranslation();
 	const { openNewScript } = useOpenScript();
-	const hasPicture = useWindowDimensions().height >= PICTURE_MIN_WINDOW_HEIGHT;
 	return (
 		<StatusMessage
-			picture={
-				hasPicture && (
-					<Landscape palette={LANDSCAPES.morning} className="size-40 rounded-full" />
-				)
-			}
+			picture={<Landscape palette={LANDSCAPES.morning} className="size-40 rounded-full" />}
 			title={title}
 			message={message}
 		>

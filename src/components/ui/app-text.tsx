@@ -33,6 +33,8 @@ const CHINESE_TEXT_CLASSES: Partial<Record<TextVariant, string>> = {
 	scriptBody: 'font-chinese text-[17px] leading-[30px]',
 	prompt: 'font-chinese text-[16px] leading-[26px]',
 	snippet: 'font-chinese text-[14px] leading-[22px]',
+	// The system font, because Chinese drawn as a fallback of a Latin font is not bold.
+	heading: 'font-bold text-[17px] leading-[24px]',
 	sectionLabel: 'font-medium text-[12px] leading-[16px] tracking-[2px]',
 };
 

@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { AppText } from './app-text';
+
+/** In a shorter window, or with larger text, the picture would push the buttons out of view. */
+const PICTURE_MIN_WINDOW_HEIGHT = 660;
 
 interface StatusMessageProps {
 	readonly picture: ReactNode;
@@ -18,9 +22,16 @@ export function StatusMessage({
 	message,
 	children,
 }: StatusMessageProps): ReactNode {
+	const { height, fontScale } = useWindowDimensions();
+	const hasRoomForPicture = height >= PICTURE_MIN_WINDOW_HEIGHT * fontScale;
 	return (
-		<View className="w-full max-w-sm items-center gap-6 self-center px-6 py-8">
-			{picture}
+		<View
+			className={twJoin(
+				'w-full max-w-sm items-center gap-6 self-center px-6',
+				hasRoomForPicture ? 'py-8' : 'py-2',
+			)}
+		>
+			{hasRoomForPicture && picture}
 			<View className="gap-2">
 				<AppText variant="messageTitle" className="text-center">
 					{title}
