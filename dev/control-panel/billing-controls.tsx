@@ -1,4 +1,3 @@
-
 import { AppText } from '@/components/ui/app-text';
 import { ToggleChip } from '@/components/ui/toggle-chip';
 import { entitlement } from '@/db/schema';

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-
 import { ChoiceControl } from './choice-control';
 import type { FakeNotifier } from '../fakes/fake-notifier';
 

@@ -1,7 +1,6 @@
 import type { Notifier } from '@/types/notifier';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-
 export interface FakeSchedule {
 	readonly id: string;
 	readonly time: string;

@@ -67,3 +67,20 @@ defineScene('tag-settings', async (app, capture) => {
 	await page.mouse.wheel(0, 300);
 	await capture('tags-many');
 });
+
+defineScene('feedback', async (app, capture) => {
+	// A browser never reports a missing mail app, so the URL is made to fail as it does on a phone.
+	await app.page.evaluate(() => {
+		window.URL = class extends URL {
+			constructor(url, base) {
+				if (String(url).startsWith('mailto:')) throw new Error('No mail app');
+				super(url, base);
+			}
+		};
+	});
+	await app.selectTab('settings');
+	await app.press(app.t('feedback.title'));
+	await capture('feedback-no-mail-app');
+	await app.press(app.t('feedback.copyAddress'));
+	await capture('feedback-address-copied');
+});

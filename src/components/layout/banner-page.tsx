@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
@@ -30,11 +30,18 @@ interface BannerPageProps {
 	/** Height of the banner as a fraction of the window's. */
 	readonly bannerRatio: number;
 	readonly exit: 'back' | 'close';
+	readonly scrollRef?: Ref<Animated.ScrollView>;
 	readonly children: ReactNode;
 }
 
 /** A scrolling screen under a full-width landscape, which collapses to a bar of its sky colour. */
-export function BannerPage({ palette, bannerRatio, exit, children }: BannerPageProps): ReactNode {
+export function BannerPage({
+	palette,
+	bannerRatio,
+	exit,
+	scrollRef,
+	children,
+}: BannerPageProps): ReactNode {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const { height: windowHeight } = useWindowDimensions();
@@ -84,6 +91,7 @@ export function BannerPage({ palette, bannerRatio, exit, children }: BannerPageP
 				</View>
 			</View>
 			<Animated.ScrollView
+				ref={scrollRef}
 				onScroll={handleScroll}
 				scrollEventThrottle={16}
 				contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}

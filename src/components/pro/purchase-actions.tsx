@@ -12,7 +12,12 @@ import { isRetryable, UnlockNotice } from './unlock-notice';
 import { AppText } from '../ui/app-text';
 import { PillButton } from '../ui/pill-button';
 
-export function PurchaseActions(): ReactNode {
+interface PurchaseActionsProps {
+	/** Called when a result has been laid out. On a short screen its notice pushes the button down. */
+	readonly onResultLayout: () => void;
+}
+
+export function PurchaseActions({ onResultLayout }: PurchaseActionsProps): ReactNode {
 	const { t } = useTranslation();
 	const { data: price, isPending: isPriceLoading } = useProPriceQuery();
 	const { sendRequest, isBusy, result } = useProPurchase();
@@ -26,7 +31,7 @@ export function PurchaseActions(): ReactNode {
 	}
 
 	return (
-		<View className="gap-3">
+		<View className="gap-3" onLayout={() => result && onResultLayout()}>
 			<UnlockNotice result={result} />
 			{price === null && result === undefined && (
 				<AppText variant="caption" tone="muted" className="px-4 text-center">

@@ -34,18 +34,25 @@ const CATEGORY_ICONS: Record<CategoryId, LucideIcon> = {
 	'big-goals': Mountain,
 };
 
+const LAYOUT_CLASSES = {
+	1: { card: 'w-full', banner: 'h-20' },
+	2: { card: 'grow basis-[40%]', banner: 'aspect-[12/5]' },
+	4: { card: 'grow basis-[21%]', banner: 'aspect-[4/3]' },
+} as const;
+
+export type ColumnCount = keyof typeof LAYOUT_CLASSES;
+
 interface CategoryCardProps {
 	readonly category: Category;
 	readonly isLocked: boolean;
-	/** If false, the card shares its row with another. */
-	readonly isFullWidth: boolean;
+	readonly columnCount: ColumnCount;
 	readonly onPress: () => void;
 }
 
 export function CategoryCard({
 	category,
 	isLocked,
-	isFullWidth,
+	columnCount,
 	onPress,
 }: CategoryCardProps): ReactNode {
 	const { t } = useTranslation();
@@ -62,12 +69,12 @@ export function CategoryCard({
 			onPress={onPress}
 			className={twJoin(
 				'rounded-3xl bg-surface shadow-surface',
-				isFullWidth ? 'w-full' : 'grow basis-[40%]',
+				LAYOUT_CLASSES[columnCount].card,
 			)}
 		>
 			<Landscape
 				palette={palette}
-				className={twJoin('w-full rounded-t-3xl', isFullWidth ? 'h-20' : 'aspect-[13/6]')}
+				className={twJoin('w-full rounded-t-3xl', LAYOUT_CLASSES[columnCount].banner)}
 			/>
 			{isLocked && (
 				<View className="absolute top-2.5 left-2.5 size-7 items-center justify-center rounded-full bg-surface">

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { Switch } from 'heroui-native/switch';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,18 +15,10 @@ import type { Settings } from '@/types/settings';
 import { convertClockTimeToDate, formatClockTime } from '@/utils/clock-time';
 
 import { PermissionNotice } from './permission-notice';
+import { SwitchIndicator } from './switch-indicator';
 import { GroupedList } from '../ui/grouped-list';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
-
-/** Draws the state only. The whole row is the control. */
-function SwitchIndicator({ isOn }: { readonly isOn: boolean }): ReactNode {
-	return (
-		<View aria-hidden className="pointer-events-none">
-			<Switch isSelected={isOn} accessible={false} focusable={false} />
-		</View>
-	);
-}
 
 export function WritingSection({ settings }: { readonly settings: Settings }): ReactNode {
 	const { t } = useTranslation();
