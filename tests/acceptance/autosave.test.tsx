@@ -4,6 +4,7 @@ import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 
 import { pressAndroidBack, setAppState } from '../support/device-events';
+import { getMountedText } from '../support/input-text';
 import { advanceTime, renderApp } from '../support/render-app';
 import { getRowHeadings, readBodies, renderLibrary } from '../support/script-fixtures';
 import { enterText, press } from '../support/user-actions';
@@ -62,14 +63,14 @@ test('an autosave does not write to the input, so the cursor and composition sta
 	await enterText('Script', 'I signed the new lease');
 	await advanceTime(2000);
 	expect(screen.getByLabelText('Script')).toBe(input);
-	expect(input.props.defaultValue).toBe('I signed the lease');
+	expect(getMountedText('Script')).toBe('I signed the lease');
 	expect(input.props.value).toBeUndefined();
 });
 
 test('a change of text size, which resets a native input, keeps the typed text', async () => {
 	await typeOnBlankPage('I got the keys');
 	act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 2 } }));
-	expect(screen.getByLabelText('Script').props.defaultValue).toBe('I got the keys');
+	expect(getMountedText('Script')).toBe('I got the keys');
 });
 
 describe('on a full disk', () => {
@@ -130,6 +131,6 @@ describe('on a full disk', () => {
 		await enterText('Script', 'Unsaved');
 		await press('Back');
 		await press('Lease');
-		expect(screen.getByLabelText('Script')).toHaveDisplayValue('Unsaved');
+		expect(getMountedText('Script')).toBe('Unsaved');
 	});
 });

@@ -1,5 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
+import { getMountedText } from '../support/input-text';
 import { renderApp } from '../support/render-app';
 import { renderLibrary } from '../support/script-fixtures';
 import { press } from '../support/user-actions';
@@ -8,7 +9,7 @@ const SCRIPT = { id: '5d0c5bb4-7f43-4a4e-9a53-0c6f5a1f0a11', title: 'Lease' };
 
 test('a link to a script opens it', async () => {
 	await renderLibrary([SCRIPT], { initialUrl: `/script/${SCRIPT.id}` });
-	expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Lease');
+	expect(getMountedText('Title')).toBe('Lease');
 });
 
 test('Back from a linked script goes to the library', async () => {

@@ -1,6 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { PHONE_WIDTH, setWindowWidth, TABLET_WIDTH } from '../support/device-events';
+import { getMountedText } from '../support/input-text';
 import { advanceTime, renderApp } from '../support/render-app';
 import { getRowHeadings, readBodies, renderLibrary } from '../support/script-fixtures';
 import { enterText, longPress, press } from '../support/user-actions';
@@ -25,7 +26,7 @@ test('without a selection the second pane says what to do', async () => {
 test('a script opens beside the list', async () => {
 	await renderLibrary(SCRIPTS, { width: TABLET_WIDTH });
 	await press('B');
-	expect(screen.getByLabelText('Script')).toHaveDisplayValue('Second');
+	expect(getMountedText('Script')).toBe('Second');
 	expect(screen.getByRole('button', { name: 'B', selected: true })).toBeOnTheScreen();
 });
 
@@ -42,7 +43,7 @@ test('rotating from one pane to two keeps the text in one script', async () => {
 	await enterText('Script', '海边的家');
 	setWindowWidth(TABLET_WIDTH);
 	await press('Show library');
-	expect(screen.getByLabelText('Script')).toHaveDisplayValue('海边的家');
+	expect(getMountedText('Script')).toBe('海边的家');
 	expect(getRowHeadings()).toEqual(['海边的家']);
 	expect(await readBodies(device)).toEqual(['海边的家']);
 });
@@ -52,7 +53,7 @@ test('narrowing to one pane continues the script in full screen', async () => {
 	setWindowWidth(PHONE_WIDTH);
 	await advanceTime(1);
 	expect(screen).toHavePathname('/editor');
-	expect(screen.getByLabelText('Script')).toHaveDisplayValue('Edited');
+	expect(getMountedText('Script')).toBe('Edited');
 	expect(await readBodies(device)).toContain('Edited');
 });
 
@@ -61,7 +62,7 @@ test('text typed in full screen is in the pane afterwards', async () => {
 	await press('Full screen');
 	await enterText('Script', 'Edited twice');
 	await press('Show library');
-	expect(screen.getByLabelText('Script')).toHaveDisplayValue('Edited twice');
+	expect(getMountedText('Script')).toBe('Edited twice');
 });
 
 test('deleting the selected script empties the pane', async () => {

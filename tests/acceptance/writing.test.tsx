@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { MAX_BODY_LENGTH } from '@/constants/limits';
 
+import { getMountedText } from '../support/input-text';
 import { advanceTime, renderApp, restartApp } from '../support/render-app';
 import { getRowHeadings, readBodies, readScripts, renderLibrary } from '../support/script-fixtures';
 import { enterText, press } from '../support/user-actions';
@@ -50,7 +51,7 @@ test('a script is still there after a restart', async () => {
 	await advanceTime(1000);
 	await restartApp(device);
 	await press('Lease');
-	expect(screen.getByLabelText('Script')).toHaveDisplayValue('I signed it');
+	expect(getMountedText('Script')).toBe('I signed it');
 });
 
 test('a draft of whitespace is discarded', async () => {
@@ -112,7 +113,7 @@ test('Revert changes restores the text from when the editor opened', async () =>
 	await press('Share and more');
 	await press('Revert changes');
 	await press('Revert');
-	expect(screen.getByLabelText('Script')).toHaveDisplayValue('I signed it');
+	expect(getMountedText('Script')).toBe('I signed it');
 	expect(await readBodies(device)).toEqual(['I signed it']);
 });
 
@@ -162,7 +163,7 @@ describe('past a length limit', () => {
 		await enterText('Script', LONG_BODY);
 		await press('Back');
 		await press('Open');
-		expect(screen.getByLabelText('Script').props.defaultValue).toHaveLength(LONG_BODY.length);
+		expect(getMountedText('Script')).toHaveLength(LONG_BODY.length);
 	});
 
 	test('a long title does not keep the body from being saved', async () => {

@@ -18,6 +18,9 @@ import { TagPickerSheet } from '../script/tag-picker-sheet';
 import { useScriptActions } from '../script/use-script-actions';
 import { IconButton } from '../ui/icon-button';
 
+/** iOS delivers no touch to a view whose opacity is below 0.01. */
+const HIDDEN_OPACITY = 0.011;
+
 interface EditorToolbarProps {
 	readonly draft: ScriptDraft;
 	readonly isTyping: boolean;
@@ -42,7 +45,7 @@ export function EditorToolbar({
 	const isScreenReaderEnabled = useIsScreenReaderEnabled();
 	const isHidden = isTyping && !isScreenReaderEnabled;
 	const fadeStyle = useAnimatedStyle(() => ({
-		opacity: withTiming(isHidden ? 0 : 1, { duration: FADE_DURATION_MS }),
+		opacity: withTiming(isHidden ? HIDDEN_OPACITY : 1, { duration: FADE_DURATION_MS }),
 	}));
 
 	function presentTags(): void {

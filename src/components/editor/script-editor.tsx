@@ -61,6 +61,7 @@ export function ScriptEditor({
 			<KeyboardAwareScrollView
 				bottomOffset={footerHeight + CARET_CLEARANCE}
 				keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
+				disableScrollOnKeyboardHide
 				keyboardShouldPersistTaps="handled"
 				onScrollBeginDrag={stopTyping}
 				contentContainerStyle={{ flexGrow: 1 }}

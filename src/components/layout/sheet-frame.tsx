@@ -62,7 +62,7 @@ export function SheetFrame({ sheet }: { readonly sheet: SheetOverlay }): ReactNo
 				handleComponent={SheetHandle}
 				enablePanDownToClose={isDismissible}
 				keyboardBlurBehavior="restore"
-				onClose={dismiss}
+				onClose={isClosing ? undefined : dismiss}
 			>
 				<BottomSheetScrollView keyboardShouldPersistTaps="handled">
 					<View

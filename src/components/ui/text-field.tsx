@@ -45,6 +45,7 @@ export function TextField({
 				<UncontrolledTextInput
 					inputComponent={isInSheet ? SheetTextInput : undefined}
 					placeholder={props.label}
+					disableFullscreenUI
 					className="min-h-12 min-w-0 flex-1"
 					{...props}
 				/>

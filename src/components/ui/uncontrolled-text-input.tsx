@@ -1,5 +1,5 @@
 import { type ComponentType, type ReactNode, type Ref, useRef, useState } from 'react';
-import { TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
+import { Platform, Text, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import { useLanguage } from '@/hooks/use-language';
@@ -23,17 +23,26 @@ export interface UncontrolledTextInputProps extends Omit<
 
 interface MountedInputProps extends TextInputProps {
 	readonly inputComponent: InputComponent;
-	readonly getMountProps: () => Pick<TextInputProps, 'defaultValue' | 'autoFocus'>;
+	readonly getMountState: () => { readonly text: string; readonly isFocused: boolean };
 	readonly ref?: Ref<TextInput>;
 }
 
 function MountedInput({
 	inputComponent: Input,
-	getMountProps,
+	getMountState,
 	...props
 }: MountedInputProps): ReactNode {
-	const [mountProps] = useState(getMountProps);
-	return <Input {...props} {...mountProps} />;
+	const [{ text, isFocused }] = useState(getMountState);
+	// On Android, a change of frame makes an input measure its `defaultValue` and not the typed
+	// text, which collapses one that has grown. A child has no frame of its own to change.
+	if (Platform.OS === 'android' && props.multiline) {
+		return (
+			<Input {...props} autoFocus={isFocused}>
+				<Text>{text}</Text>
+			</Input>
+		);
+	}
+	return <Input {...props} autoFocus={isFocused} defaultValue={text} />;
 }
 
 /**
@@ -63,11 +72,10 @@ export function UncontrolledTextInput({
 		<MountedInput
 			key={`${typography.className} ${textColor} ${fontScale}`}
 			inputComponent={inputComponent}
-			getMountProps={() => ({
-				defaultValue: latestText.current,
-				autoFocus: isFocused.current,
-			})}
+			getMountState={() => ({ text: latestText.current, isFocused: isFocused.current })}
 			aria-label={label}
+			// Otherwise iOS ends a scroll that starts on the input by focusing it.
+			rejectResponderTermination={false}
 			// A line height misplaces the text of a single-line input on iOS.
 			className={twJoin(
 				props.multiline ? typography.className : 'font-normal text-[16px]',
