@@ -1,6 +1,6 @@
 import journal from './meta/_journal.json';
-import m0000 from './0000_initial_schema.sql';
-import m0001 from './0001_triggers_and_fts.sql';
+import m0000 from './0000_journal_tables.sql';
+import m0001 from './0001_search_and_triggers.sql';
 
   export default {
     journal,

@@ -90,6 +90,14 @@ export const pendingPassages = sqliteTable(
 	(table) => [index('pending_passages_by_script').on(table.sortKey)],
 );
 
+/**
+ * Rowids in `search_index` whose passage changed or was deleted. Search ignores them, and the indexer
+ * removes them: an FTS5 delete can start a long merge, which must not delay a save.
+ */
+export const stalePositions = sqliteTable('stale_positions', {
+	position: integer('position').primaryKey(),
+});
+
 export const tags = sqliteTable('tags', {
 	key: integer('key').primaryKey(),
 	id: text('id').notNull().unique(),

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { indexedPassages, passages, pendingPassages, scripts } from './schema';
+import { indexedPassages, passages, pendingPassages, scripts, stalePositions } from './schema';
 import { buildIndexDocument, type IndexablePassage } from './search-terms';
 import type { DatabaseSession } from './session';
 import { SCRIPT_TAG_LABELS } from './tag-queries';
@@ -48,6 +48,13 @@ async function selectOldestPending(session: DatabaseSession): Promise<PendingPas
 	}));
 }
 
+async function removeStalePositions(session: DatabaseSession): Promise<void> {
+	if ((await session.$count(stalePositions)) === 0) return;
+	await session.run(sql`
+		delete from search_index where rowid in (select position from stale_positions)`);
+	await session.delete(stalePositions);
+}
+
 /** Frees `position` and those just after it by making their passages pending. */
 async function displacePassages(session: DatabaseSession, position: number): Promise<void> {
 	await session.run(sql`
@@ -64,6 +71,7 @@ async function displacePassages(session: DatabaseSession, position: number): Pro
  * until unused positions absorb the shift.
  */
 export async function indexNextBatch(session: DatabaseSession): Promise<boolean> {
+	await removeStalePositions(session);
 	const batch = await selectOldestPending(session);
 	const entries: (typeof indexedPassages.$inferInsert)[] = [];
 	let position = 0;

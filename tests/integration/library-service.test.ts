@@ -196,6 +196,20 @@ describe('indexing', () => {
 		expect(await countPendingPassages()).toBe(0);
 	});
 
+	test('an edit leaves the index itself untouched', async () => {
+		const readIndex = () =>
+			database.read((session) =>
+				session.values(sql`select id, hex(block) from search_index_data`),
+			);
+		await saveTestScript(database, { id: 'script', body: 'old flat' });
+		await indexPendingScripts(database);
+		const indexBefore = await readIndex();
+
+		await saveTestScript(database, { id: 'script', body: 'new house' });
+
+		expect(await readIndex()).toEqual(indexBefore);
+	});
+
 	test('a read runs between two batches', async () => {
 		await importScripts(database, buildScripts(150));
 

@@ -47,7 +47,7 @@ CREATE TRIGGER dequeue_indexed_passage AFTER INSERT ON indexed_passages BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER queue_unindexed_passage AFTER DELETE ON indexed_passages BEGIN
-	DELETE FROM search_index WHERE rowid = old.position;
+	INSERT INTO stale_positions (position) VALUES (old.position);
 	INSERT INTO pending_passages (passage_key, sort_key)
 		SELECT key, sort_key FROM passages WHERE key = old.passage_key;
 END;

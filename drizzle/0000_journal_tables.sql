@@ -86,6 +86,10 @@ CREATE TABLE `settings` (
 	CONSTRAINT "settings_single_row" CHECK(id = 1)
 );
 --> statement-breakpoint
+CREATE TABLE `stale_positions` (
+	`position` integer PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `tags` (
 	`key` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
