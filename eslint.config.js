@@ -33,7 +33,7 @@ module.exports = defineConfig([
 	},
 	expoConfig,
 	{
-		settings: { 'import/resolver': { typescript: true } },
+		settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
 		rules: {
 			'import/order': [
 				'error',

@@ -12,6 +12,7 @@ export default defineConfig({
 	reporter: 'list',
 	use: {
 		baseURL: PREVIEW_URL,
+		locale: 'en-GB',
 		viewport: { width: 390, height: 844 },
 		actionTimeout: 30_000,
 		launchOptions: { executablePath: findChromiumPath() },

@@ -38,6 +38,10 @@ export function installBrowserShims(): void {
 	Object.assign(TextInput.State, {
 		currentlyFocusedInput: TextInput.State.currentlyFocusedField,
 	});
+	// Focusing a field of a sheet that is still off screen would scroll the whole page.
+	HTMLInputElement.prototype.focus = function focus() {
+		HTMLElement.prototype.focus.call(this, { preventScroll: true });
+	};
 	Object.assign(HTMLTextAreaElement.prototype, {
 		setSelection: HTMLTextAreaElement.prototype.setSelectionRange,
 	});

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import { useDependencies } from '@/providers/dependencies-context';
-import { useOverlayStack } from '@/providers/overlay-provider';
+import { requestDismissal, useOverlayStack } from '@/providers/overlay-provider';
 
 import { useAppStateListener } from './use-app-state-listener';
 import { useLanguage } from './use-language';
@@ -25,9 +25,7 @@ export function useReminderLifecycle(): void {
 
 	const openBlankScript = useEffectEvent(() => {
 		// A sheet or dialog that was left open would cover the new page.
-		for (const overlay of overlays) {
-			if (overlay.kind === 'dialog' || overlay.isDismissible) overlay.dismiss();
-		}
+		overlays.forEach(requestDismissal);
 		openNewScript();
 	});
 	useEffect(() => notifier.onOpen(() => openBlankScript()), [notifier]);

@@ -31,3 +31,10 @@ export function formatRecentDate(date: Date, language: Language, today: Date): s
 	const patterns = DATE_PATTERNS[language];
 	return format(date, isSameYear(date, today) ? patterns.shortDay : patterns.short);
 }
+
+/** Formats as "20:00" or, for a 12-hour clock, as "8:00 PM" or "下午 8:00". */
+export function formatTimeOfDay(date: Date, language: Language, uses24HourClock: boolean): string {
+	if (uses24HourClock) return format(date, 'HH:mm');
+	const key = date.getHours() < 12 ? 'common.timeBeforeNoon' : 'common.timeAfterNoon';
+	return getTranslator(language)(key, { time: format(date, 'h:mm') });
+}

@@ -36,6 +36,11 @@ export interface DialogOverlay {
 
 export type Overlay = SheetOverlay | DialogOverlay;
 
+/** Dismisses `overlay`, unless it is a sheet that only its content may close. */
+export function requestDismissal(overlay: Overlay): void {
+	if (overlay.kind === 'dialog' || overlay.isDismissible) overlay.dismiss();
+}
+
 interface OverlayActions {
 	/**
 	 * Shows a bottom sheet. Resolves once it has left the screen, with the argument of `close`, or

@@ -1,15 +1,12 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { TextInput } from 'react-native';
 
+import { getMountedText } from '../support/input-text';
 import { advanceTime, renderApp } from '../support/render-app';
 import { readScripts, renderLibrary } from '../support/script-fixtures';
 import { enterText, press, selectTab } from '../support/user-actions';
 
 const FIRST_MONEY_LINE = 'I opened my account this morning and smiled, because';
-
-// React Native's mock of TextInput lacks this method.
-const setSelection = jest.fn();
-TextInput.prototype.setSelection = setSelection;
 
 test('without Pro, five categories are locked', async () => {
 	await renderApp({ initialUrl: '/prompts' });
@@ -32,7 +29,7 @@ test('check 4: a free prompt opens the editor with its line', async () => {
 	await press('Money');
 	await press(FIRST_MONEY_LINE);
 
-	expect(screen.getByLabelText('Script')).toHaveProp('defaultValue', `${FIRST_MONEY_LINE} `);
+	expect(getMountedText('Script')).toBe(`${FIRST_MONEY_LINE} `);
 });
 
 test('the cursor is at the end of the line', async () => {
@@ -40,7 +37,7 @@ test('the cursor is at the end of the line', async () => {
 
 	await press(FIRST_MONEY_LINE);
 
-	expect(setSelection).toHaveBeenLastCalledWith(53, 53);
+	expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(53, 53);
 });
 
 test('the script records its category and prompt', async () => {
@@ -67,7 +64,7 @@ test('a Chinese line has no trailing space', async () => {
 
 	await press('今早点开账户余额，我忍不住笑了，因为');
 
-	expect(screen.getByDisplayValue(/因为$/, { normalizer: (text) => text })).toBeOnTheScreen();
+	expect(getMountedText('正文')).toMatch(/因为$/);
 });
 
 test('a link to a locked category shows no prompt', async () => {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { setAppState } from '../support/device-events';
+import { getMountedText } from '../support/input-text';
 import { advanceTime, createTestDevice, renderApp, restartApp } from '../support/render-app';
 import { readBodies } from '../support/script-fixtures';
 import { enterText, press } from '../support/user-actions';
@@ -97,7 +98,7 @@ test('check 8: the reminder is scheduled offline, and a tap opens a blank script
 
 	await tapNotification(device);
 
-	expect(screen.getByLabelText('Script')).toHaveProp('defaultValue', '');
+	expect(getMountedText('Script')).toBe('');
 });
 
 test('three times in quick succession and a relaunch leave one reminder, at the last', async () => {
@@ -166,7 +167,7 @@ describe('a tap with the app closed', () => {
 	});
 
 	test('opens one blank editor over the library', async () => {
-		expect(screen.getByLabelText('Script')).toHaveProp('defaultValue', '');
+		expect(getMountedText('Script')).toBe('');
 
 		await press('Back');
 
@@ -188,7 +189,7 @@ test('a tap over an open editor saves its text and opens a blank script', async 
 	await tapNotification(device);
 
 	expect(await readBodies(device)).toEqual(['I got the keys']);
-	expect(screen.getByLabelText('Script')).toHaveProp('defaultValue', '');
+	expect(getMountedText('Script')).toBe('');
 });
 
 test('a tap closes a sheet that was left open', async () => {

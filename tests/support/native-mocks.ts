@@ -22,4 +22,10 @@ jest.mock('uniwind', () => ({
 	useCSSVariable: (name) => (Array.isArray(name) ? name.map(() => '#000000') : '#000000'),
 }));
 
-jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({
+	useLocales: jest.fn(),
+	useCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+}));
+
+// React Native's mock of TextInput lacks this method.
+require('react-native').TextInput.prototype.setSelection = jest.fn();

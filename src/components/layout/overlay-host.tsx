@@ -1,14 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 
-import { type Overlay, useOverlayStack } from '@/providers/overlay-provider';
+import { requestDismissal, useOverlayStack } from '@/providers/overlay-provider';
 
 import { DialogFrame } from './dialog-frame';
 import { SheetFrame } from './sheet-frame';
-
-function requestDismissal(overlay: Overlay): void {
-	if (overlay.kind === 'dialog' || overlay.isDismissible) overlay.dismiss();
-}
 
 /** Shows sheets and dialogs over `children`. Only the top layer gets Back and screen-reader focus. */
 export function OverlayHost({ children }: { readonly children: ReactNode }): ReactNode {

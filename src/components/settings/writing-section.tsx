@@ -1,3 +1,4 @@
+import { useCalendars } from 'expo-localization';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -10,6 +11,7 @@ import { View } from 'react-native';
 import { useLanguage } from '@/hooks/use-language';
 import { useIsReminderPermissionDenied, useUpdateReminder } from '@/hooks/use-reminder';
 import { useTagsQuery } from '@/hooks/use-tags-query';
+import { formatTimeOfDay } from '@/i18n/date-format';
 import { useDependencies } from '@/providers/dependencies-context';
 import type { Settings } from '@/types/settings';
 import { convertClockTimeToDate, formatClockTime } from '@/utils/clock-time';
@@ -31,6 +33,8 @@ export function WritingSection({ settings }: { readonly settings: Settings }): R
 	const { reminderEnabled, reminderTime } = isPending
 		? { ...settings, ...pendingChanges }
 		: settings;
+	const time = convertClockTimeToDate(reminderTime);
+	const uses24HourClock = useCalendars()[0].uses24hourClock ?? true;
 
 	return (
 		<GroupedList title={t('settings.writing')}>
@@ -50,7 +54,7 @@ export function WritingSection({ settings }: { readonly settings: Settings }): R
 					aria-expanded={isPickerOpen}
 					icon={Clock}
 					label={t('reminder.time')}
-					value={reminderTime}
+					value={formatTimeOfDay(time, language, uses24HourClock)}
 					accessory={
 						isPickerOpen ? (
 							<Icon glyph={ChevronDown} size={18} tone="muted" />
@@ -63,7 +67,7 @@ export function WritingSection({ settings }: { readonly settings: Settings }): R
 						mode="time"
 						label={t('reminder.pickerLabel')}
 						language={language}
-						value={convertClockTimeToDate(reminderTime)}
+						value={time}
 						onChange={(date) => updateReminder({ reminderTime: formatClockTime(date) })}
 						onClose={() => setIsPickerOpen(false)}
 					/>
