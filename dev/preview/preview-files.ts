@@ -1,8 +1,9 @@
-import type { BackupFiles, DeviceFiles } from '@/types/backup-files';
-import type { FileSharer, TemporaryFile } from '@/types/file-sharer';
 import { DMSerifDisplay_400Regular } from '@expo-google-fonts/dm-serif-display/400Regular';
 import { LibreBaskerville_400Regular } from '@expo-google-fonts/libre-baskerville/400Regular';
 import { Asset } from 'expo-asset';
+
+import type { BackupFiles, DeviceFiles } from '@/types/backup-files';
+import type { FileSharer, TemporaryFile } from '@/types/file-sharer';
 
 import { showShareDialog } from './share-dialog';
 import {
