@@ -3,14 +3,14 @@ import { join } from 'node:path';
 import { screen } from 'expo-router/testing-library';
 
 import { advanceTime } from '../support/render-app';
+import { renderLibrary } from '../support/script-fixtures';
 import { buildScript, readLibrary } from '../support/transfer';
-import { renderWithScripts } from '../support/transfer-device';
 import { press, selectTab } from '../support/user-actions';
 
 const BACKUP_PATH = join(__dirname, '../fixtures/backup-v1.foretold');
 
 function renderSettings(scripts = []) {
-	return renderWithScripts(scripts, { initialUrl: '/settings' });
+	return renderLibrary(scripts, { initialUrl: '/settings' });
 }
 
 async function restoreFile(device, uri) {
@@ -54,7 +54,7 @@ test('a restore reports how many scripts were added', async () => {
 });
 
 test('restored scripts appear in the library', async () => {
-	const device = await renderWithScripts([]);
+	const device = await renderLibrary([]);
 	await selectTab('Settings');
 
 	await restoreFile(device, BACKUP_PATH);

@@ -5,12 +5,12 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { MAX_PDF_SCRIPT_COUNT } from '@/constants/pdf-limits';
 
 import { advanceTime, restartApp } from '../support/render-app';
+import { readSharedFiles, renderLibrary } from '../support/script-fixtures';
 import { buildNumberedScripts } from '../support/transfer';
-import { readSharedFiles, renderWithScripts } from '../support/transfer-device';
 import { press } from '../support/user-actions';
 
 function renderSettings(scriptCount, isPro = true) {
-	return renderWithScripts(buildNumberedScripts(scriptCount), { isPro, initialUrl: '/settings' });
+	return renderLibrary(buildNumberedScripts(scriptCount), { isPro, initialUrl: '/settings' });
 }
 
 test('without Pro, Export library opens the Pro screen', async () => {

@@ -3,12 +3,12 @@ import { screen } from 'expo-router/testing-library';
 import { formatCalendarDate } from '@/utils/calendar-date';
 
 import { advanceTime } from '../support/render-app';
+import { readSharedFiles, renderLibrary } from '../support/script-fixtures';
 import { buildScript } from '../support/transfer';
-import { readSharedFiles, renderWithScripts } from '../support/transfer-device';
 import { enterText, longPress, press } from '../support/user-actions';
 
 function renderLibrary(options) {
-	return renderWithScripts([buildScript({ tagNames: ['work'] })], options);
+	return renderLibrary([buildScript({ tagNames: ['work'] })], options);
 }
 
 async function exportFromLibrary(action) {
@@ -66,7 +66,7 @@ test('an edit that could not be saved is exported with the stored tags', async (
 });
 
 test('a new script that could never be saved is exported', async () => {
-	const device = await renderWithScripts([]);
+	const device = await renderLibrary([]);
 	await press('Blank page');
 	device.storage.setDiskFull(true);
 

@@ -1,36 +1,32 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 
 import { screen } from 'expo-router/testing-library';
 import { StyleSheet } from 'react-native';
 
+import { saveEntitlement } from '@/services/entitlement-service';
 import { importScripts, listScriptsByCreation } from '@/services/script-service';
 
 import { createTestDevice, renderApp } from './render-app';
-
-const FIRST_SCRIPT_TIME = Date.parse('2026-10-07T12:00:00Z');
+import { buildImportedScript } from './service-fixtures';
 
 /** Launches the app on a library of `scripts`, which are given in list order, newest first. */
-export async function renderLibrary(scripts, options = {}) {
+export async function renderLibrary(scripts, { isPro = false, ...options } = {}) {
 	const device = await createTestDevice();
 	await importScripts(
 		device.database,
-		scripts.map((script, index) => {
-			const timestamp = new Date(FIRST_SCRIPT_TIME - index * 1000).toISOString();
-			return {
-				id: randomUUID(),
-				title: '',
-				body: '',
-				categoryId: null,
-				promptId: null,
-				realizedAt: null,
-				realizedNote: null,
-				createdAt: timestamp,
-				updatedAt: timestamp,
-				tagNames: [],
-				...script,
-			};
-		}),
+		scripts.map((script, index) =>
+			buildImportedScript({ id: randomUUID(), savedAfterMs: -index * 1000, ...script }),
+		),
 	);
+	if (isPro) {
+		const purchasedAt = new Date().toISOString();
+		await saveEntitlement(device.database, {
+			purchaseId: '1',
+			receiptSignature: null,
+			purchasedAt,
+		});
+	}
 	return renderApp({ ...options, device });
 }
 
@@ -56,4 +52,12 @@ export function getRowHeadings() {
 		.filter((button) => button.props.accessibilityActions?.length > 0)
 		.sort((first, second) => getCellTop(first) - getCellTop(second))
 		.map((button) => button.props.accessibilityLabel);
+}
+
+/** Returns the name and text of each file that reached the share sheet. */
+export function readSharedFiles(device) {
+	return device.files.sharedFiles.map(({ name, uri }) => ({
+		name,
+		text: readFileSync(uri, 'utf8'),
+	}));
 }

@@ -3,25 +3,22 @@ import { randomUUID } from 'node:crypto';
 import { listScriptsByCreation } from '@/services/script-service';
 import { listTags } from '@/services/tag-service';
 
+import { buildImportedScript } from './service-fixtures';
+
 /** Local noon, so that the written date is 7 October in every time zone. */
 const CREATED_AT = new Date(2026, 9, 7, 12).toISOString();
 
 /** Returns a script that both `importScripts` and the export functions take. */
 export function buildScript(overrides = {}) {
-	return {
+	return buildImportedScript({
 		id: randomUUID(),
 		title: 'Promotion',
 		body: 'They called me in after lunch.',
-		categoryId: null,
-		promptId: null,
-		realizedAt: null,
-		realizedNote: null,
 		createdAt: CREATED_AT,
 		updatedAt: CREATED_AT,
 		tags: [],
-		tagNames: [],
 		...overrides,
-	};
+	});
 }
 
 /** Returns scripts titled "Script 1" onwards, created a minute apart. */
