@@ -1,5 +1,5 @@
 // Runs SQLite for the browser preview. dev/metro.config.js copies sqlite-wasm to ./sqlite.
-// eslint-disable-next-line import/no-unresolved
+
 import initializeSqlite from './sqlite/index.mjs';
 
 const poolPromise = initializeSqlite().then((sqlite) =>

@@ -7,7 +7,7 @@ import { readSharedFiles, renderLibrary } from '../support/script-fixtures';
 import { buildScript } from '../support/transfer';
 import { enterText, longPress, press } from '../support/user-actions';
 
-function renderLibrary(options) {
+function renderPromotion(options) {
 	return renderLibrary([buildScript({ tagNames: ['work'] })], options);
 }
 
@@ -22,7 +22,7 @@ async function exportFromEditor(action) {
 }
 
 test('check 9: Export text shares the title, body and tags under today’s name', async () => {
-	const device = await renderLibrary();
+	const device = await renderPromotion();
 
 	await exportFromLibrary('Export text');
 
@@ -37,7 +37,7 @@ test('check 9: Export text shares the title, body and tags under today’s name'
 });
 
 test('the file is in the language of the interface', async () => {
-	const device = await renderLibrary({ systemLanguage: 'zh' });
+	const device = await renderPromotion({ systemLanguage: 'zh' });
 
 	await exportFromLibrary('导出文本');
 
@@ -45,7 +45,7 @@ test('the file is in the language of the interface', async () => {
 });
 
 test('an export from the editor includes the latest keystroke', async () => {
-	const device = await renderLibrary();
+	const device = await renderPromotion();
 	await press(/Promotion/);
 
 	await enterText('Script', 'I said yes');
@@ -55,7 +55,7 @@ test('an export from the editor includes the latest keystroke', async () => {
 });
 
 test('an edit that could not be saved is exported with the stored tags', async () => {
-	const device = await renderLibrary();
+	const device = await renderPromotion();
 	await press(/Promotion/);
 	device.storage.setDiskFull(true);
 
@@ -77,7 +77,7 @@ test('a new script that could never be saved is exported', async () => {
 });
 
 test('a full disk is named, and Retry exports once there is space', async () => {
-	const device = await renderLibrary();
+	const device = await renderPromotion();
 	device.files.setFault('disk-full');
 	await exportFromLibrary('Export text');
 	expect(screen.getByText('Couldn’t export — free some space')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test('a full disk is named, and Retry exports once there is space', async () => 
 });
 
 test('without Pro, Export PDF opens the Pro screen', async () => {
-	const device = await renderLibrary();
+	const device = await renderPromotion();
 
 	await exportFromLibrary('Export PDF');
 
@@ -98,7 +98,7 @@ test('without Pro, Export PDF opens the Pro screen', async () => {
 });
 
 test('check 10: with Pro, Export PDF shares a PDF of the script', async () => {
-	const device = await renderLibrary({ isPro: true });
+	const device = await renderPromotion({ isPro: true });
 
 	await exportFromLibrary('Export PDF');
 
@@ -114,7 +114,7 @@ describe('while the renderer does not answer', () => {
 	let device;
 
 	beforeEach(async () => {
-		device = await renderLibrary({ isPro: true });
+		device = await renderPromotion({ isPro: true });
 		device.files.setFault('print-timeout');
 		await exportFromLibrary('Export PDF');
 		await advanceTime(2000);
