@@ -67,7 +67,9 @@ test('returns rows as arrays, so that columns of one name stay apart', async () 
 
 test('finalizes every statement, failed or not', async () => {
 	await connection.execute('select 1');
-	await expect(connection.execute(`select json('{')`)).rejects.toThrow();
+	await expect(connection.execute(`select json('{')`)).rejects.toMatchObject({
+		message: 'malformed JSON',
+	});
 
 	expect(nativeDatabase.openStatements.size).toBe(0);
 });
