@@ -1,5 +1,6 @@
-import type { SqlConnection, SqlValue } from '@/types/sql-connection';
 import Database from 'better-sqlite3';
+
+import type { SqlConnection, SqlValue } from '@/types/sql-connection';
 
 /** Opens SQLite in Node. Like expo-sqlite, it prepares each statement anew. */
 export function openBetterSqliteConnection(path = ':memory:'): SqlConnection {
