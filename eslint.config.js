@@ -85,5 +85,7 @@ module.exports = defineConfig([
 		},
 	},
 	{ files: ['**/*.js'], languageOptions: { globals: globals.node } },
+	// The worker imports files that exist only once Metro has started.
+	{ files: ['dev/public/*.mjs'], rules: { 'import/no-unresolved': 'off' } },
 	{ files: ['tests/**'], languageOptions: { globals: globals.jest } },
 ]);

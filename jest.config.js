@@ -38,6 +38,8 @@ function createAcceptanceProject(platform) {
 module.exports = {
 	// The first test of a preset also transforms React Native.
 	testTimeout: 240_000,
+	// The default leaves one core idle, which is half of a 2-core machine.
+	maxWorkers: '100%',
 	projects: [
 		{
 			displayName: 'node',

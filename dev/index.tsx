@@ -1,12 +1,13 @@
 import '@expo/metro-runtime';
 
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
 import { createExpoBackupFiles } from '@/adapters/expo-backup-files';
 import { createExpoFileSharer } from '@/adapters/expo-file-sharer';
 import { openExpoSqliteConnection } from '@/adapters/expo-sqlite-connection';
 import { NativeDateTimePicker } from '@/adapters/native-date-time-picker';
 import { registerApp } from '@/register-app';
-import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
 
 import { ControlPanel } from './control-panel/control-panel';
 import { createFakeBilling } from './fakes/fake-billing';

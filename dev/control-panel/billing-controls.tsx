@@ -1,12 +1,13 @@
-import { AppText } from '@/components/ui/app-text';
-import { ToggleChip } from '@/components/ui/toggle-chip';
-import { entitlement } from '@/db/schema';
-import { ENTITLEMENT_QUERY_KEY } from '@/hooks/use-entitlement';
-import { useDatabase } from '@/providers/journal-provider';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/app-text';
+import { ToggleChip } from '@/components/ui/toggle-chip';
+import { entitlement } from '@/db/schema';
+import { queryKeys } from '@/hooks/query-keys';
+import { useDatabase } from '@/providers/journal-provider';
 
 import { ChoiceControl } from './choice-control';
 import {
@@ -29,7 +30,7 @@ export function BillingControls({ billing }: { readonly billing: FakeBilling }):
 				.update(entitlement)
 				.set({ isPro: false, purchaseId: null, receiptSignature: null, purchasedAt: null });
 		});
-		await queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+		await queryClient.invalidateQueries({ queryKey: queryKeys.entitlement });
 	}
 
 	return (

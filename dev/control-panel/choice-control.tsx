@@ -1,7 +1,8 @@
-import { AppText } from '@/components/ui/app-text';
-import { ToggleChip } from '@/components/ui/toggle-chip';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ToggleChip } from '@/components/ui/toggle-chip';
 
 interface ChoiceControlProps<Option extends string> {
 	readonly label: string;

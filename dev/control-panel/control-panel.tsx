@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { PillButton } from '@/components/ui/pill-button';
 import { SheetHeader } from '@/components/ui/sheet-header';
 import { Touchable } from '@/components/ui/touchable';
 import { useOverlayActions } from '@/providers/overlay-provider';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BillingControls } from './billing-controls';
 import { ChoiceControl } from './choice-control';

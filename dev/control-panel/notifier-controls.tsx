@@ -1,8 +1,9 @@
-import { AppText } from '@/components/ui/app-text';
-import { ToggleChip } from '@/components/ui/toggle-chip';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/app-text';
+import { ToggleChip } from '@/components/ui/toggle-chip';
 
 import { ChoiceControl } from './choice-control';
 import type { FakeNotifier } from '../fakes/fake-notifier';

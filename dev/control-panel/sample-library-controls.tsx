@@ -1,3 +1,6 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
 import { AppText } from '@/components/ui/app-text';
 import { ToggleChip } from '@/components/ui/toggle-chip';
 import { useLanguage } from '@/hooks/use-language';
@@ -5,8 +8,6 @@ import { useRefreshJournal } from '@/hooks/use-refresh-journal';
 import { useDatabase } from '@/providers/journal-provider';
 import { type ImportedScript, importScripts } from '@/services/script-service';
 import { indexPendingScripts } from '@/services/search-index-service';
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { createExtremeScripts, createSampleScripts } from '../sample-library/sample-scripts';
 

@@ -1,5 +1,6 @@
-import type { Billing, BillingFailure, PurchaseRecord, PurchaseResult } from '@/types/billing';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Billing, BillingFailure, PurchaseRecord, PurchaseResult } from '@/types/billing';
 
 export const FAKE_PRICE = '$9.99';
 export const FAKE_FAILURE_MESSAGE = 'Your card was declined.';

@@ -1,5 +1,6 @@
-import type { Notifier } from '@/types/notifier';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Notifier } from '@/types/notifier';
 
 export interface FakeSchedule {
 	readonly id: string;

@@ -1,5 +1,4 @@
 // Runs SQLite for the browser preview. dev/metro.config.js copies sqlite-wasm to ./sqlite.
-
 import initializeSqlite from './sqlite/index.mjs';
 
 const poolPromise = initializeSqlite().then((sqlite) =>

@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns/subDays';
+
 import {
 	MAX_BODY_LENGTH,
 	MAX_REALIZED_NOTE_LENGTH,
@@ -7,7 +9,6 @@ import {
 import type { ImportedScript } from '@/services/script-service';
 import type { Language } from '@/types/settings';
 import { formatCalendarDate } from '@/utils/calendar-date';
-import { subDays } from 'date-fns/subDays';
 
 import en from './en.json';
 import zh from './zh.json';

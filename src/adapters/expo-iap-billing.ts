@@ -64,8 +64,12 @@ async function runCheckout(): Promise<PurchaseResult> {
 			}).then(handlePurchases, reject);
 		});
 	} catch (error) {
-		if (!isAlreadyOwnedError(error)) throw error;
-		return convertStorePurchases(await getAvailablePurchases()) ?? convertStoreError(error);
+		const ownedResult = isAlreadyOwnedError(error)
+			? convertStorePurchases(await getAvailablePurchases())
+			: null;
+		const result = ownedResult ?? convertStoreError(error);
+		// A connection can drop after the payment, and only a failed checkout is looked up again.
+		return result.status === 'offline' ? { status: 'failed', message: null } : result;
 	} finally {
 		subscriptions.forEach((subscription) => subscription.remove());
 	}

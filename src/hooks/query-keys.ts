@@ -3,6 +3,9 @@ import type { LibraryFilter } from '@/types/library';
 /** Every key under `journal` reads scripts or tags. */
 export const queryKeys = {
 	settings: ['settings'],
+	entitlement: ['entitlement'],
+	proPrice: ['pro-price'],
+	reminderPermissionDenied: ['reminder-permission-denied'],
 	journal: ['journal'],
 	stats: ['journal', 'stats'],
 	tags: ['journal', 'tags'],

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useDatabase, useDraftManager } from '@/providers/journal-provider';
-import { startSearchIndexing } from '@/services/search-indexing';
+import { startSearchIndexing } from '@/services/search-index-service';
 
 import { useAppStateListener } from './use-app-state-listener';
 import { useRefreshScript } from './use-refresh-script';

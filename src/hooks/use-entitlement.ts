@@ -3,11 +3,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useDatabase } from '@/providers/journal-provider';
 import { getIsPro } from '@/services/entitlement-service';
 
-export const ENTITLEMENT_QUERY_KEY = ['entitlement'] as const;
+import { queryKeys } from './query-keys';
 
 export function useEntitlementQuery(): UseQueryResult<boolean> {
 	const database = useDatabase();
-	return useQuery({ queryKey: ENTITLEMENT_QUERY_KEY, queryFn: () => getIsPro(database) });
+	return useQuery({ queryKey: queryKeys.entitlement, queryFn: () => getIsPro(database) });
 }
 
 /** Returns false until the entitlement has been read, which happens at launch. */

@@ -1,10 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/timing';
 import { useShowToast } from '@/providers/toast-provider';
 
 const TRANSFER_MUTATION_KEY = ['transfer'];
-const DOUBLE_TAP_INTERVAL_MS = 1000;
 
 type Transfer = () => Promise<void>;
 

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { SEARCH_DEBOUNCE_MS } from '@/constants/timing';
@@ -22,7 +22,7 @@ export interface LibraryFilterControls {
 export function useLibraryFilter(): LibraryFilterControls {
 	const tags = useTagsQuery().data;
 	const [query, setQuery] = useState('');
-	const [selectedTagIds, setTagIds] = useState<readonly string[]>([]);
+	const [tagIds, setTagIds] = useState<readonly string[]>([]);
 	const [status, setStatus] = useState<StatusFilter>('all');
 	const [searchResetCount, setSearchResetCount] = useState(0);
 	const setSearchText = useDebouncedCallback(
@@ -30,11 +30,9 @@ export function useLibraryFilter(): LibraryFilterControls {
 		SEARCH_DEBOUNCE_MS,
 	);
 
-	const filter = useMemo(() => {
-		// A tag that was deleted or merged while selected no longer filters.
-		const tagIds = selectedTagIds.filter((id) => tags?.some((tag) => tag.id === id));
-		return { query, tagIds, status };
-	}, [query, selectedTagIds, status, tags]);
+	// A tag that was deleted or merged while selected no longer filters.
+	const existingTagIds = tagIds.filter((id) => tags?.some((tag) => tag.id === id));
+	if (existingTagIds.length < tagIds.length) setTagIds(existingTagIds);
 
 	function clearSearch(): void {
 		setSearchText.cancel();
@@ -42,8 +40,8 @@ export function useLibraryFilter(): LibraryFilterControls {
 	}
 
 	return {
-		filter,
-		isFiltered: query !== '' || filter.tagIds.length > 0 || status !== 'all',
+		filter: { query, tagIds, status },
+		isFiltered: query !== '' || tagIds.length > 0 || status !== 'all',
 		searchResetCount,
 		setSearchText,
 		setTagIds,

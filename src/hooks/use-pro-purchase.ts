@@ -14,7 +14,7 @@ import { useShowToast } from '@/providers/toast-provider';
 import type { UnlockResult } from '@/services/purchase-service';
 import type { Billing } from '@/types/billing';
 
-import { ENTITLEMENT_QUERY_KEY } from './use-entitlement';
+import { queryKeys } from './query-keys';
 import { useShowWriteError } from './use-show-write-error';
 
 const STORE_MUTATION_FILTER = { mutationKey: ['store-request'] };
@@ -33,7 +33,7 @@ interface ProPurchase {
 /** Asks the store for the price on every mount. The data is null if it has none. */
 export function useProPriceQuery(): UseQueryResult<string | null> {
 	const { billing } = useDependencies();
-	return useQuery({ queryKey: ['pro-price'], queryFn: () => billing.getPrice(), gcTime: 0 });
+	return useQuery({ queryKey: queryKeys.proPrice, queryFn: () => billing.getPrice(), gcTime: 0 });
 }
 
 /** Returns a function that rereads the entitlement and shows the "Pro unlocked" toast. */
@@ -42,7 +42,7 @@ export function useAnnounceUnlock(): () => Promise<void> {
 	const queryClient = useQueryClient();
 	const showToast = useShowToast();
 	return async () => {
-		await queryClient.invalidateQueries({ queryKey: ENTITLEMENT_QUERY_KEY });
+		await queryClient.invalidateQueries({ queryKey: queryKeys.entitlement });
 		showToast(t('pro.unlocked'));
 	};
 }

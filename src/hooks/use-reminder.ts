@@ -21,12 +21,10 @@ import { queryKeys } from './query-keys';
 import { useLanguage } from './use-language';
 import { useShowWriteError } from './use-show-write-error';
 
-const PERMISSION_DENIED_QUERY_KEY = ['reminder-permission-denied'] as const;
-
 /** True from a refused or revoked permission until the permission is granted. */
 export function useIsReminderPermissionDenied(): boolean {
 	return useQuery({
-		queryKey: PERMISSION_DENIED_QUERY_KEY,
+		queryKey: queryKeys.reminderPermissionDenied,
 		queryFn: () => false,
 		initialData: false,
 	}).data;
@@ -43,7 +41,7 @@ function useReminderMutation<Variables>(
 		mutationFn,
 		onSuccess: ({ hasPermission, wasDenied }) => {
 			if (hasPermission || wasDenied)
-				queryClient.setQueryData(PERMISSION_DENIED_QUERY_KEY, wasDenied);
+				queryClient.setQueryData(queryKeys.reminderPermissionDenied, wasDenied);
 		},
 		onError: (error) => {
 			if (error instanceof DatabaseError) showWriteError(error);

@@ -48,7 +48,7 @@ export function useScriptExport(): (scriptId: string, format: ExportFormat) => P
 	}
 
 	return async function startExport(scriptId, format): Promise<void> {
-		if (format === 'pdf' && !isPro) return router.push('/pro');
+		if (format === 'pdf' && !isPro) return router.navigate('/pro');
 		try {
 			await runExclusively(() => shareScript(scriptId, format));
 		} catch (error) {

@@ -9,7 +9,7 @@ import {
 	undoScriptDeletion,
 	unmarkScriptRealized,
 } from '@/services/script-service';
-import { startSearchIndexing } from '@/services/search-indexing';
+import { startSearchIndexing } from '@/services/search-index-service';
 import type { Realization } from '@/types/script';
 
 import { useRefreshScript } from './use-refresh-script';
@@ -44,14 +44,19 @@ export function useScriptMutations(): ScriptMutations {
 			return true;
 		}
 
-		/** A failed undo is offered again, because the toast holds the only copy of the script. */
-		function offerUndo(id: string, restoreScript: () => Promise<void>): void {
+		/** A failed undo is offered again with no timeout, because it holds the script's only copy. */
+		function offerUndo(
+			id: string,
+			restoreScript: () => Promise<void>,
+			isPersistent = false,
+		): void {
 			async function undoDeletion(): Promise<void> {
-				if (!(await writeScript(id, restoreScript))) offerUndo(id, restoreScript);
+				if (!(await writeScript(id, restoreScript))) offerUndo(id, restoreScript, true);
 			}
 			showToast(t('scriptActions.deleted'), {
 				label: t('common.undo'),
 				onPress: () => void undoDeletion(),
+				isPersistent,
 			});
 		}
 

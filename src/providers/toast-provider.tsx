@@ -8,6 +8,8 @@ import { useRequiredContext } from './required-context';
 interface ToastAction {
 	readonly label: string;
 	readonly onPress: () => void;
+	/** Keeps the toast until its action or its Close button is pressed. */
+	readonly isPersistent?: boolean;
 }
 
 export interface Toast {
@@ -34,7 +36,7 @@ export function ToastProvider({ children }: { readonly children: ReactNode }): R
 			...shown.filter((toast) => toast.action !== undefined || toast.message !== message),
 			{ id, message, action, dismiss },
 		]);
-		setTimeout(dismiss, TOAST_DURATION_MS);
+		if (!action?.isPersistent) setTimeout(dismiss, TOAST_DURATION_MS);
 		AccessibilityInfo.announceForAccessibility(message);
 	}, []);
 

@@ -1,11 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { JournalDatabase } from '@/db/journal-database';
-import type { ScriptOrigin, ScriptText } from '@/types/script';
+import type { ScriptOrigin } from '@/types/script';
 
 import { hasUnsavedChanges, ScriptDraft } from './script-draft';
 import { getScript } from './script-service';
-import { startSearchIndexing } from './search-indexing';
+import { startSearchIndexing } from './search-index-service';
 
 /** The prompt line that a new script starts from. */
 export interface ScriptSeed extends ScriptOrigin {
@@ -68,9 +68,15 @@ export class DraftManager {
 		this.store.setState({ isFullScreen });
 	}
 
-	/** Returns the latest text of script `id` if it has a draft, whether or not that is saved. */
-	getDraftText(id: string): ScriptText | undefined {
-		return this.draftsById.get(id)?.getText();
+	getDraft(id: string): ScriptDraft | undefined {
+		return this.draftsById.get(id);
+	}
+
+	/** Returns whether any draft has changes that exist only in memory. */
+	hasUnsavedDrafts(): boolean {
+		return [...this.draftsById.values()].some((draft) =>
+			hasUnsavedChanges(draft.store.getState()),
+		);
 	}
 
 	/** Saves every draft. Never rejects: a draft that cannot be saved stays in memory. */
@@ -91,7 +97,7 @@ export class DraftManager {
 		return removedDraft;
 	}
 
-	/** Takes back the result of `removeDraft`, so that an undo also restores unsaved changes. */
+	/** Takes back a closed or removed draft and saves it, so that an undo restores its changes. */
 	restoreDraft(draft: ScriptDraft): Promise<void> {
 		this.draftsById.set(draft.id, draft);
 		return this.finishDraft(draft);

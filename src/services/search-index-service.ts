@@ -9,3 +9,11 @@ export async function indexPendingScripts(database: JournalDatabase): Promise<vo
 	let hasMore = true;
 	while (hasMore) hasMore = await database.write(indexNextBatch);
 }
+
+/**
+ * Indexes changed scripts in the background. A failure, such as a full disk, needs no handling:
+ * search results stay exact for unindexed scripts, and the next call resumes the work.
+ */
+export function startSearchIndexing(database: JournalDatabase): void {
+	indexPendingScripts(database).catch(() => undefined);
+}

@@ -37,6 +37,8 @@ export interface TransferOptions {
 export interface RestoreSummary {
 	readonly addedCount: number;
 	readonly existingCount: number;
+	/** Scripts that were there and gained a tag, a realized date or a note. */
+	readonly updatedCount: number;
 	/** Scripts added beside a different version of themselves. */
 	readonly conflictCount: number;
 }

@@ -6,13 +6,13 @@ import type { LibraryRow, TextSegment } from '../types/library';
 const EXCERPT_LENGTH = 200;
 
 /** Code points fetched before and after the first match. */
-const WINDOW_LEAD_LENGTH = 48;
-const WINDOW_TAIL_LENGTH = 140;
+const WINDOW_PREFIX_LENGTH = 48;
+const WINDOW_SUFFIX_LENGTH = 140;
 
 /** Widths, in Latin letters. A phone shows about 40 on a line. */
 const HEADING_WIDTH = 32;
-const MAX_UNCUT_LEAD_WIDTH = 40;
-const CUT_LEAD_WIDTH = 26;
+const MAX_WHOLE_PREFIX_WIDTH = 40;
+const TRUNCATED_PREFIX_WIDTH = 26;
 
 /** Both match up to the last boundary in the text. */
 const THROUGH_SENTENCE_END = /^.{4,}(?:[.!?]["'’”)]*(?=\s)|[。！？][”」』）]*(?=.))/;
@@ -47,8 +47,8 @@ export function getWindowRange(
 	matchStart: number,
 	matchEnd: number,
 ): { start: number; length: number } {
-	const start = Math.max(0, matchStart - MAX_OFFSET_ERROR - WINDOW_LEAD_LENGTH);
-	return { start, length: matchEnd + MAX_OFFSET_ERROR + WINDOW_TAIL_LENGTH - start };
+	const start = Math.max(0, matchStart - MAX_OFFSET_ERROR - WINDOW_PREFIX_LENGTH);
+	return { start, length: matchEnd + MAX_OFFSET_ERROR + WINDOW_SUFFIX_LENGTH - start };
 }
 
 function collapseWhitespace(text: string): string {
@@ -92,25 +92,26 @@ function buildSegments(
 	return segments;
 }
 
-function fitsUncut(lead: string): boolean {
-	return fitPrefix(lead, MAX_UNCUT_LEAD_WIDTH) === lead.length;
+function canShowWholePrefix(prefix: string): boolean {
+	return fitPrefix(prefix, MAX_WHOLE_PREFIX_WIDTH) === prefix.length;
 }
 
-/** Returns the end of `lead`, from a word boundary if there is one, after an ellipsis. */
-function cutLead(lead: string): string {
-	const start = fitSuffix(lead, CUT_LEAD_WIDTH);
+/** Returns the end of `prefix`, from a word boundary if there is one, after an ellipsis. */
+function truncatePrefix(prefix: string): string {
+	const start = fitSuffix(prefix, TRUNCATED_PREFIX_WIDTH);
 	const searchStart = Math.max(0, start - 1);
-	const separatorOffset = lead.slice(searchStart).search(WORD_SEPARATOR);
-	return `…${lead.slice(separatorOffset < 0 ? start : searchStart + separatorOffset + 1).trimStart()}`;
+	const separatorOffset = prefix.slice(searchStart).search(WORD_SEPARATOR);
+	return `…${prefix.slice(separatorOffset < 0 ? start : searchStart + separatorOffset + 1).trimStart()}`;
 }
 
 function buildWindowSnippet({ text, isAtBodyStart }: BodyWindow, query: string): TextSegment[] {
 	const matches = findMatchRanges(text, query);
 	const matchStart = matches[0]?.start ?? 0;
-	const lead = collapseWhitespace(text.slice(0, matchStart)).trimStart();
-	const visibleLead = isAtBodyStart && fitsUncut(lead) ? lead : cutLead(lead);
+	const prefix = collapseWhitespace(text.slice(0, matchStart)).trimStart();
+	const visiblePrefix =
+		isAtBodyStart && canShowWholePrefix(prefix) ? prefix : truncatePrefix(prefix);
 	const segments = buildSegments(text, matches, matchStart);
-	return visibleLead === '' ? segments : [{ text: visibleLead, isMatch: false }, ...segments];
+	return visiblePrefix === '' ? segments : [{ text: visiblePrefix, isMatch: false }, ...segments];
 }
 
 /** Returns a row's heading and snippet. The body's first match is visible in one of them. */
@@ -124,7 +125,8 @@ export function buildRowText({
 	const snippetStart = hasTitle ? 0 : measureHeading(excerpt);
 	const matches = bodyWindow?.isAtBodyStart ? findMatchRanges(excerpt, query) : [];
 	const [firstMatch] = matches;
-	const showsFirstMatch = firstMatch && fitsUncut(excerpt.slice(snippetStart, firstMatch.start));
+	const showsFirstMatch =
+		firstMatch && canShowWholePrefix(excerpt.slice(snippetStart, firstMatch.start));
 	return {
 		heading: hasTitle
 			? buildSegments(title, findMatchRanges(title, query), 0)

@@ -121,11 +121,13 @@ export function findMatchRanges(source: string, query: string): TextRange[] {
 	if (query === '') return [];
 	const { text, lengthChanges } = foldText(source);
 	const ranges: TextRange[] = [];
-	for (let at = text.indexOf(query); at >= 0; at = text.indexOf(query, at + query.length)) {
+	let offset = text.indexOf(query);
+	while (offset >= 0) {
 		ranges.push({
-			start: getSourceOffset(at, lengthChanges, 'start'),
-			end: getSourceOffset(at + query.length, lengthChanges, 'end'),
+			start: getSourceOffset(offset, lengthChanges, 'start'),
+			end: getSourceOffset(offset + query.length, lengthChanges, 'end'),
 		});
+		offset = text.indexOf(query, offset + query.length);
 	}
 	return ranges;
 }

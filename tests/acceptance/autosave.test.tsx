@@ -7,7 +7,7 @@ import { pressAndroidBack, setAppState } from '../support/device-events';
 import { getMountedText } from '../support/input-text';
 import { advanceTime, renderApp } from '../support/render-app';
 import { getRowHeadings, readBodies, renderLibrary } from '../support/script-fixtures';
-import { enterText, press } from '../support/user-actions';
+import { enterText, press, selectTab } from '../support/user-actions';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -106,6 +106,21 @@ describe('on a full disk', () => {
 		await press('Retry');
 		expect(getRowHeadings()).toEqual(['I got the keys']);
 		expect(screen.queryByRole('alert')).toBeNull();
+	});
+
+	test('every tab says so after the editor has closed', async () => {
+		await failToSave();
+		await press('Back');
+		await selectTab('Prompts');
+		expect(screen.getByRole('alert')).toHaveTextContent(DISK_FULL_MESSAGE);
+	});
+
+	test('Back up asks before it leaves the unsaved text out', async () => {
+		await failToSave();
+		await press('Back');
+		await selectTab('Settings');
+		await press('Back up');
+		expect(screen.getByRole('heading', { name: 'Some text isn’t saved' })).toBeOnTheScreen();
 	});
 
 	test('the next edit retries the save', async () => {

@@ -63,11 +63,12 @@ test('two quick deletions can both be undone', async () => {
 	expect(getRowHeadings()).toEqual(['First', 'Second', 'Third']);
 });
 
-test('an Undo that fails is offered again', async () => {
+test('an Undo that fails stays on offer', async () => {
 	const device = await renderLibrary(SCRIPTS);
 	await deleteRow('Second');
 	device.storage.setDiskFull(true);
 	await press('Undo');
+	await advanceTime(60_000);
 	device.storage.setDiskFull(false);
 	await press('Undo');
 	expect(await readScripts(device)).toHaveLength(3);

@@ -25,3 +25,9 @@ test('Android Back or the VoiceOver escape closes the sheet, not the screen', as
 	expect(screen.queryByRole('heading', { name: 'Tags' })).toBeNull();
 	expect(screen).toHavePathname('/editor');
 });
+
+test('the second half of a double tap does not close the sheet', async () => {
+	await openTagSheet();
+	await press('Close');
+	expect(screen.getByRole('heading', { name: 'Tags' })).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/timing';
 import { formatCalendarDate } from '@/utils/calendar-date';
 
 import { advanceTime } from '../support/render-app';
@@ -75,6 +76,7 @@ test('a note over 200 characters cannot be submitted', async () => {
 test('a note is still there after the sheet was dismissed', async () => {
 	await openRealizedSheet();
 	await enterText(NOTE_FIELD, 'By post');
+	await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 	await press('Close');
 	await longPress('Lease');
 	await press('Mark realized');

@@ -117,6 +117,25 @@ test('Revert changes restores the text from when the editor opened', async () =>
 	expect(await readBodies(device)).toEqual(['I signed it']);
 });
 
+test('Revert changes can be undone, also after leaving the editor', async () => {
+	const device = await renderLibrary([LEASE]);
+	await press('Lease');
+	await enterText('Script', 'A better version');
+	await press('Share and more');
+	await press('Revert changes');
+	await press('Revert');
+	await press('Back');
+	await press('Undo');
+	expect(await readBodies(device)).toEqual(['A better version']);
+});
+
+test('a page that opened blank cannot be reverted', async () => {
+	await openBlankPage();
+	await enterText('Script', 'All of it is new');
+	await press('Share and more');
+	expect(screen.getByRole('button', { name: 'Revert changes' })).toBeDisabled();
+});
+
 describe('the top bar', () => {
 	test('hides while typing', async () => {
 		await openBlankPage();
@@ -164,6 +183,13 @@ describe('past a length limit', () => {
 		await press('Back');
 		await press('Open');
 		expect(getMountedText('Script')).toHaveLength(LONG_BODY.length);
+	});
+
+	test('a long title can be moved into the script', async () => {
+		const device = await openBlankPage();
+		await enterText('Title', 'a'.repeat(201));
+		await press('Move to script');
+		expect(await readScripts(device)).toMatchObject([{ title: '', body: 'a'.repeat(201) }]);
 	});
 
 	test('a long title does not keep the body from being saved', async () => {

@@ -101,7 +101,12 @@ describe('a restore', () => {
 
 		const summary = await restoreBackup(target, await createBackupOf(scripts), files);
 
-		expect(summary).toEqual({ addedCount: 230, existingCount: 20, conflictCount: 0 });
+		expect(summary).toEqual({
+			addedCount: 230,
+			existingCount: 20,
+			updatedCount: 0,
+			conflictCount: 0,
+		});
 	});
 
 	test('keeps scripts that the backup lacks', async () => {
@@ -143,7 +148,12 @@ describe('a restore', () => {
 
 		const summary = await restoreBackup(target, uri, files);
 
-		expect(summary).toEqual({ addedCount: 0, existingCount: 2, conflictCount: 0 });
+		expect(summary).toEqual({
+			addedCount: 0,
+			existingCount: 2,
+			updatedCount: 0,
+			conflictCount: 0,
+		});
 		expect(await readLibrary(target)).toEqual(expected);
 	});
 
@@ -173,6 +183,19 @@ describe('a restore', () => {
 		expect((await readLibrary(target)).scripts).toMatchObject([
 			{ ...realization, tags: [{ name: 'home' }, { name: 'work' }] },
 		]);
+	});
+
+	test('reports a script that gained a tag as updated', async () => {
+		const script = buildScript();
+		await importScripts(target, [script]);
+
+		const summary = await restoreBackup(
+			target,
+			await createBackupOf([{ ...script, tagNames: ['work'] }]),
+			files,
+		);
+
+		expect(summary).toMatchObject({ existingCount: 0, updatedCount: 1 });
 	});
 
 	test('merges tags by name, ignoring case', async () => {

@@ -23,6 +23,16 @@ defineScene('editor', async (app, capture) => {
 	await capture('editor-menu');
 	await app.dismissOverlay();
 
+	await app.find(t('editor.body'), 'textbox').fill(TEXT[app.language].sentence);
+	await capture('editor-typing');
+	await app.find(t('editor.body'), 'textbox').blur();
+	await app.press(t('scriptActions.title'));
+	await app.press(t('scriptActions.revert'));
+	await app.page.getByText(t('scriptActions.revertTitle')).waitFor();
+	await capture('editor-revert-dialog');
+	await app.press(t('scriptActions.revertConfirm'));
+	await capture('editor-reverted');
+
 	await app.press(t('scriptActions.unmarkRealized'));
 	await capture('editor-unmark-dialog');
 	await app.press(t('scriptActions.unmarkRealized'));
@@ -44,11 +54,6 @@ defineScene('new script', async (app, capture) => {
 	await capture('editor-typing-save-failed');
 
 	await app.find(t('editor.body'), 'textbox').blur();
-	await app.press(t('scriptActions.title'));
-	await app.press(t('scriptActions.revert'));
-	await app.page.getByText(t('scriptActions.revertTitle')).waitFor();
-	await capture('editor-revert-dialog');
-	await app.press(t('common.cancel'));
 
 	await app.setOutcome('Database disk: free');
 	await app.press(t('common.retry'));
@@ -62,6 +67,9 @@ defineScene('unsaved script', async (app, capture) => {
 	await app.find(app.t('editor.body'), 'textbox').fill(TEXT[app.language].sentence);
 	await app.leaveEditor();
 	await capture('library-unsaved');
+	await app.selectTab('settings');
+	await app.press(app.t('backup.create'));
+	await capture('backup-unsaved-dialog');
 });
 
 defineScene('startup failure', async (app, capture) => {

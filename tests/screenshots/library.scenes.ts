@@ -31,6 +31,18 @@ defineScene('library', async (app, capture) => {
 	await capture('library-no-match-undo');
 });
 
+defineScene('failed undo', async (app, capture) => {
+	const { t } = app;
+	await app.addSampleScripts();
+	await app.longPress(TEXT[app.language].first);
+	await app.press(t('scriptActions.delete'));
+	await app.find(t('common.cancel')).waitFor();
+	await app.press(t('common.delete'));
+	await app.setOutcome('Database disk: full');
+	await app.press(t('common.undo'));
+	await capture('library-undo-failed');
+});
+
 defineScene('library at the limits', async (app, capture) => {
 	await app.addSampleScripts('Long text and 500 tags');
 	await capture('library-limits');

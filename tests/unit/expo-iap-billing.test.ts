@@ -175,13 +175,19 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
 		test.each([
 			['user-cancelled', { status: 'cancelled' }],
-			['network-error', { status: 'offline' }],
+			['network-error', { status: 'failed', message: null }],
 			['billing-unavailable', { status: 'unavailable' }],
 			['service-error', { status: 'failed', message: 'Store message' }],
 		])('maps the error %s', async (code, expected) => {
 			mockCheckoutError(code);
 
 			expect(await billing.buy()).toEqual(expected);
+		});
+
+		test('is offline when the connection fails before the checkout', async () => {
+			library.fetchProducts.mockRejectedValue({ code: 'network-error' });
+
+			expect(await billing.buy()).toEqual({ status: 'offline' });
 		});
 
 		test('hides a serialized native error', async () => {

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import Library from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,8 +22,8 @@ interface RestoreSummarySheetProps {
 
 export function RestoreSummarySheet({ summary, onClose }: RestoreSummarySheetProps): ReactNode {
 	const { t } = useTranslation();
-	const { addedCount, existingCount, conflictCount } = summary;
-	const outcome = addedCount + conflictCount > 0 ? 'restored' : 'unchanged';
+	const { addedCount, existingCount, updatedCount, conflictCount } = summary;
+	const outcome = addedCount + updatedCount + conflictCount > 0 ? 'restored' : 'unchanged';
 	const title = t(`backup.summary.${outcome}Title`);
 	useAnnouncement(title);
 
@@ -41,6 +42,14 @@ export function RestoreSummarySheet({ summary, onClose }: RestoreSummarySheetPro
 					label={t('backup.summary.existing')}
 					value={t('common.scriptCount', { count: existingCount })}
 				/>
+				{updatedCount > 0 && (
+					<ListRow
+						icon={Tag}
+						label={t('backup.summary.updated')}
+						description={t('backup.summary.updatedHint')}
+						value={t('common.scriptCount', { count: updatedCount })}
+					/>
+				)}
 				{conflictCount > 0 && (
 					<ListRow
 						icon={Copy}

@@ -8,7 +8,7 @@ import { useDependencies } from '@/providers/dependencies-context';
 import { useDatabase, useDraftManager } from '@/providers/journal-provider';
 import { useOverlayActions } from '@/providers/overlay-provider';
 import { useShowToast } from '@/providers/toast-provider';
-import { startSearchIndexing } from '@/services/search-indexing';
+import { startSearchIndexing } from '@/services/search-index-service';
 import { createBackup } from '@/services/transfer/backup-service';
 import { exportLibrary } from '@/services/transfer/export-service';
 import { requireLibraryStats } from '@/services/transfer/library-batches';
@@ -26,7 +26,7 @@ import { useProgressSheet } from './use-progress-sheet';
 export function useLibraryTransfers(): (kind: TransferKind) => void {
 	const { t } = useTranslation();
 	const { fileSharer, backupFiles } = useDependencies();
-	const { presentSheet } = useOverlayActions();
+	const { presentSheet, requestConfirmation } = useOverlayActions();
 	const database = useDatabase();
 	const draftManager = useDraftManager();
 	const language = useLanguage();
@@ -76,7 +76,6 @@ export function useLibraryTransfers(): (kind: TransferKind) => void {
 
 	async function runWithRecovery(kind: TransferKind, flow: () => Promise<void>): Promise<void> {
 		try {
-			await draftManager.saveAllDrafts();
 			await flow();
 		} catch (error) {
 			const reason = getFailureReason(error, fileSharer);
@@ -92,6 +91,23 @@ export function useLibraryTransfers(): (kind: TransferKind) => void {
 		}
 	}
 
-	const flows = { export: chooseFormatAndShare, backup: shareBackup, restore: pickAndRestore };
-	return (kind) => void runExclusively(() => runWithRecovery(kind, flows[kind]));
+	async function runTransfer(kind: TransferKind): Promise<void> {
+		await draftManager.saveAllDrafts();
+		if (kind !== 'restore' && draftManager.hasUnsavedDrafts()) {
+			const isConfirmed = await requestConfirmation({
+				title: t('export.unsaved.title'),
+				message: t('export.unsaved.message'),
+				confirmLabel: t('export.unsaved.confirm'),
+			});
+			if (!isConfirmed) return;
+		}
+		const flows = {
+			export: chooseFormatAndShare,
+			backup: shareBackup,
+			restore: pickAndRestore,
+		};
+		await runWithRecovery(kind, flows[kind]);
+	}
+
+	return (kind) => void runExclusively(() => runTransfer(kind));
 }

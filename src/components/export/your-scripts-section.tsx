@@ -35,7 +35,7 @@ export function YourScriptsSection(): ReactNode {
 				icon={FileDown}
 				label={t('export.library')}
 				badge={isPro ? undefined : t('common.pro')}
-				onPress={() => (isPro ? startTransfer('export') : router.push('/pro'))}
+				onPress={() => (isPro ? startTransfer('export') : router.navigate('/pro'))}
 			/>
 			<ListRow
 				icon={Archive}

@@ -2,7 +2,7 @@ import BottomSheet, {
 	type BottomSheetBackgroundProps,
 	BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
 	Extrapolation,
@@ -13,7 +13,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, SHEET_MAX_WIDTH } from '@/constants/layout';
-import { SHEET_CLOSE_DURATION_MS } from '@/constants/timing';
+import { DOUBLE_TAP_INTERVAL_MS, SHEET_CLOSE_DURATION_MS } from '@/constants/timing';
 import type { SheetOverlay } from '@/providers/overlay-provider';
 
 import { OverlayBackdrop } from './overlay-backdrop';
@@ -41,6 +41,12 @@ export function SheetFrame({ sheet }: { readonly sheet: SheetOverlay }): ReactNo
 		opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], Extrapolation.CLAMP),
 	}));
 
+	// The second half of a double tap on the control that opened the sheet lands on the backdrop.
+	const [openedAt] = useState(Date.now);
+	function handleBackdropPress(): void {
+		if (Date.now() - openedAt >= DOUBLE_TAP_INTERVAL_MS) dismiss();
+	}
+
 	useEffect(() => {
 		if (isClosing) sheetRef.current?.forceClose({ duration: SHEET_CLOSE_DURATION_MS });
 	}, [isClosing]);
@@ -48,7 +54,7 @@ export function SheetFrame({ sheet }: { readonly sheet: SheetOverlay }): ReactNo
 	return (
 		<>
 			<Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-				<OverlayBackdrop onPress={isDismissible ? dismiss : undefined} />
+				<OverlayBackdrop onPress={isDismissible ? handleBackdropPress : undefined} />
 			</Animated.View>
 			<BottomSheet
 				ref={sheetRef}

@@ -1,5 +1,7 @@
 import { usePathname } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -16,6 +18,7 @@ import { usePaneLayout } from '@/hooks/use-pane-layout';
 import { type Toast, useToasts } from '@/providers/toast-provider';
 
 import { AppText } from '../ui/app-text';
+import { IconButton } from '../ui/icon-button';
 import { Touchable } from '../ui/touchable';
 
 const styles = StyleSheet.create({
@@ -29,6 +32,7 @@ const styles = StyleSheet.create({
 });
 
 function ToastPill({ toast }: { readonly toast: Toast }): ReactNode {
+	const { t } = useTranslation();
 	const { message, action, dismiss } = toast;
 	return (
 		<Animated.View
@@ -51,6 +55,15 @@ function ToastPill({ toast }: { readonly toast: Toast }): ReactNode {
 						{action.label}
 					</AppText>
 				</Touchable>
+			)}
+			{action?.isPersistent && (
+				<IconButton
+					icon={X}
+					tone="background"
+					label={t('common.close')}
+					onPress={dismiss}
+					className="-mr-4"
+				/>
 			)}
 		</Animated.View>
 	);

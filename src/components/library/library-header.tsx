@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useOpenScript } from '@/hooks/use-open-script';
-import { useDraftManager } from '@/providers/journal-provider';
 import type { LibraryStats } from '@/types/library';
 
 import { PageHeader } from '../layout/page-header';
-import { DraftProblemNotice } from '../script/draft-problem-notice';
 import { AppText } from '../ui/app-text';
 
 function StatsLine({ stats }: { readonly stats: LibraryStats }): ReactNode {
@@ -35,20 +31,11 @@ interface LibraryHeaderProps {
 
 export function LibraryHeader({ stats, children }: LibraryHeaderProps): ReactNode {
 	const { t } = useTranslation();
-	const { openScript } = useOpenScript();
-	const unsavedDrafts = useStore(useDraftManager().store, (state) => state.unsavedDrafts);
 	return (
 		<View className="gap-3 px-4 py-3">
 			<View className="pb-1">
 				<PageHeader title={t('tabs.library')} subtitle={<StatsLine stats={stats} />} />
 			</View>
-			{unsavedDrafts.map((draft) => (
-				<DraftProblemNotice
-					key={draft.id}
-					draft={draft}
-					onOpen={() => void openScript(draft.id)}
-				/>
-			))}
 			{children}
 		</View>
 	);

@@ -1,8 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { GUTTER, NEW_SCRIPT_BUTTON_SIZE } from '@/constants/layout';
 import { useLibraryFilter } from '@/hooks/use-library-filter';
@@ -10,6 +11,7 @@ import { useLibraryRows, useLibraryStats } from '@/hooks/use-library-query';
 import { useOpenScript } from '@/hooks/use-open-script';
 import { useStableCallback } from '@/hooks/use-stable-callback';
 import { useToday } from '@/hooks/use-today';
+import { useDraftManager } from '@/providers/journal-provider';
 import { useShowToast } from '@/providers/toast-provider';
 import type { LibraryRow } from '@/types/library';
 
@@ -38,6 +40,13 @@ export function LibraryList({ selectedId }: { readonly selectedId?: string }): R
 	});
 	const listRef = useRef<FlashListRef<LibraryRow>>(null);
 	useScrollToTop(listRef);
+	// A new script is listed first.
+	const newScriptId = useStore(useDraftManager().store, ({ activeDraft }) =>
+		activeDraft?.openingScript === null ? activeDraft.id : undefined,
+	);
+	useEffect(() => {
+		if (newScriptId !== undefined) listRef.current?.scrollToTop();
+	}, [newScriptId]);
 
 	if (rows === undefined || stats === undefined) return null;
 
@@ -77,7 +86,7 @@ export function LibraryList({ selectedId }: { readonly selectedId?: string }): R
 			ListEmptyComponent={
 				controls.isFiltered || isPreviousResult ? (
 					<NoMatchMessage
-						isAwaitingRealized={
+						isRealizedFilterEmpty={
 							controls.filter.status === 'realized' && stats.realizedCount === 0
 						}
 						onClearFilters={controls.clearFilters}

@@ -13,18 +13,18 @@ import { EditorPane } from '../editor/editor-pane';
 import { SafeAreaFrame } from '../layout/safe-area-frame';
 
 /** When the window becomes too narrow for the second pane, its script continues in full screen. */
-function useSecondPaneHandover(isTwoPane: boolean): void {
+function useFullScreenWhenNarrow(isTwoPane: boolean): void {
 	const draftManager = useDraftManager();
 	const { showFullScreenEditor } = useOpenScript();
 	const isFocused = useIsFocused();
-	const handOverDraft = useEffectEvent(() => {
+	const moveDraftOutOfPane = useEffectEvent(() => {
 		const { activeDraft, isFullScreen } = draftManager.store.getState();
 		if (activeDraft === null || isFullScreen) return;
 		if (isFocused) showFullScreenEditor();
 		else draftManager.closeActiveDraft();
 	});
 	useEffect(() => {
-		if (!isTwoPane) handOverDraft();
+		if (!isTwoPane) moveDraftOutOfPane();
 	}, [isTwoPane]);
 }
 
@@ -33,7 +33,7 @@ export function LibraryScreen(): ReactNode {
 	const selectedId = useStore(useDraftManager().store, ({ activeDraft }) =>
 		isTwoPane ? activeDraft?.id : undefined,
 	);
-	useSecondPaneHandover(isTwoPane);
+	useFullScreenWhenNarrow(isTwoPane);
 	return (
 		<SafeAreaFrame>
 			<View className="flex-1 flex-row">

@@ -8,12 +8,12 @@ import { StatusMessage } from '../ui/status-message';
 
 interface NoMatchMessageProps {
 	/** Whether the Realized filter is on while no script is realized. */
-	readonly isAwaitingRealized: boolean;
+	readonly isRealizedFilterEmpty: boolean;
 	readonly onClearFilters: () => void;
 }
 
 export function NoMatchMessage({
-	isAwaitingRealized,
+	isRealizedFilterEmpty,
 	onClearFilters,
 }: NoMatchMessageProps): ReactNode {
 	const { t } = useTranslation();
@@ -21,7 +21,9 @@ export function NoMatchMessage({
 		<StatusMessage
 			picture={<IconDisc icon={Search} />}
 			title={t('library.noMatchTitle')}
-			message={t(isAwaitingRealized ? 'library.noRealizedMessage' : 'library.noMatchMessage')}
+			message={t(
+				isRealizedFilterEmpty ? 'library.noRealizedMessage' : 'library.noMatchMessage',
+			)}
 		>
 			<PillButton
 				variant="secondary"

@@ -6,6 +6,7 @@ import { useDebouncedCallback } from 'use-debounce';
 
 import type { Category } from '@/constants/categories';
 import type { Prompt } from '@/constants/prompts';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/timing';
 import { useLanguage } from '@/hooks/use-language';
 import { useOpenScript } from '@/hooks/use-open-script';
 import { buildPromptSeed, listPrompts } from '@/services/prompt-service';
@@ -13,8 +14,6 @@ import { buildPromptSeed, listPrompts } from '@/services/prompt-service';
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
 import { Touchable } from '../ui/touchable';
-
-const DOUBLE_TAP_INTERVAL_MS = 500;
 
 export function PromptList({ category }: { readonly category: Category }): ReactNode {
 	const { t } = useTranslation();

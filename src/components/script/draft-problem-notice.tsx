@@ -10,6 +10,8 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDraftManager } from '@/providers/journal-provider';
 import { useShowToast } from '@/providers/toast-provider';
 import { type DraftProblem, getDraftProblem, type ScriptDraft } from '@/services/script-draft';
+import type { ScriptText } from '@/types/script';
+import { fitPrefix } from '@/utils/text-boundary';
 
 import { AppText } from '../ui/app-text';
 import { Icon } from '../ui/icon';
@@ -18,10 +20,17 @@ import { PillButton } from '../ui/pill-button';
 /** The notice can sit above the keyboard, where larger text would cover the whole script. */
 const MAX_FONT_SCALE = 1.3;
 
+/** In Latin letters. */
+const NAME_WIDTH = 24;
+
 interface DraftProblemNoticeProps {
 	readonly draft: ScriptDraft;
 	/** Given outside the editor, where the notice names the script and offers to open it. */
 	readonly onOpen?: () => void;
+}
+
+function joinText({ title, body }: ScriptText): string {
+	return [title, body].filter((part) => part !== '').join('\n\n');
 }
 
 function ProblemCard({
@@ -44,16 +53,20 @@ function ProblemCard({
 	function getMessage(): string {
 		if (!onOpen) return t(canRetry ? 'editor.textKept' : 'editor.shortenToSave');
 		const { title, body } = draft.getText();
-		const name = (title.trim() || body.trim()).slice(0, 80).replace(/\s+/g, ' ');
-		const characters = Array.from(name);
-		const shortName = characters.length > 24 ? `${characters.slice(0, 24).join('')}…` : name;
-		return t('library.unsavedHint', { heading: shortName || t('common.untitled') });
+		const name = title.trim() || body.trim() || t('common.untitled');
+		const shortName = name.slice(0, fitPrefix(name, NAME_WIDTH)).replace(/\s+/g, ' ').trim();
+		return t('library.unsavedHint', {
+			heading: name.length > shortName.length ? `${shortName}…` : shortName,
+		});
+	}
+
+	function moveTitleToBody(): void {
+		draft.replaceText({ title: '', body: joinText(draft.getText()) });
+		void draft.save();
 	}
 
 	async function copyText(): Promise<void> {
-		const { title, body } = draft.getText();
-		const text = title === '' ? body : `${title}\n\n${body}`;
-		const isCopied = await setStringAsync(text).catch(() => false);
+		const isCopied = await setStringAsync(joinText(draft.getText())).catch(() => false);
 		showToast(t(isCopied ? 'editor.copied' : 'editor.copyFailed'));
 	}
 
@@ -89,6 +102,13 @@ function ProblemCard({
 						variant={canRetry ? 'secondary' : 'primary'}
 						label={t('library.openUnsaved')}
 						onPress={onOpen}
+					/>
+				)}
+				{problem === 'title-too-long' && !onOpen && (
+					<PillButton
+						size="small"
+						label={t('editor.moveToBody')}
+						onPress={moveTitleToBody}
 					/>
 				)}
 				{canRetry && (

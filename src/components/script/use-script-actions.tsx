@@ -8,6 +8,7 @@ import { useDatabase, useDraftManager } from '@/providers/journal-provider';
 import { useOverlayActions } from '@/providers/overlay-provider';
 import { useShowToast } from '@/providers/toast-provider';
 import { getScriptDetails } from '@/services/script-details-service';
+import { isBlankText } from '@/services/script-draft';
 
 import { RealizedSheet } from './realized-sheet';
 import type { ScriptAction } from './script-menu';
@@ -29,7 +30,11 @@ export function useScriptActions(): (action: ScriptAction, scriptId: string) => 
 	async function presentRealizedSheet(id: string): Promise<void> {
 		await draftManager.saveAllDrafts();
 		const details = await getScriptDetails(database, id);
-		if (details === null) return showToast(t('scriptActions.writeFirst'));
+		if (details === null) {
+			const draft = draftManager.getDraft(id);
+			const isUnsaved = draft !== undefined && !isBlankText(draft.getText());
+			return showToast(t(isUnsaved ? 'scriptActions.saveFirst' : 'scriptActions.writeFirst'));
+		}
 		await presentSheet((close) => (
 			<RealizedSheet
 				writtenAt={new Date(details.createdAt)}

@@ -51,26 +51,32 @@ async function hasRestoredCopy(
 	return (await selectScripts(session, condition, 1)).length > 0;
 }
 
-/** Gives a script the tags, realized date and note that only its backup has. */
+/** Adds the tags, realized date and note that only the backup has. Returns whether it had any. */
 async function addMissingDetails(
 	session: DatabaseSession,
 	{ script, sortKey }: StoredScript,
 	backupScript: BackupScript,
 	generateUuid: () => string,
-): Promise<void> {
+): Promise<boolean> {
 	const realizedAt = script.realizedAt ?? backupScript.realizedAt;
 	const realizedNote = script.realizedNote ?? backupScript.realizedNote;
-	if (realizedAt !== script.realizedAt || realizedNote !== script.realizedNote) {
+	const lacksRealization =
+		realizedAt !== script.realizedAt || realizedNote !== script.realizedNote;
+	if (lacksRealization) {
 		await session
 			.update(scripts)
 			.set({ realizedAt, realizedNote })
 			.where(eq(scripts.sortKey, sortKey));
 	}
-	for (const name of backupScript.tagNames) {
-		if (script.tags.some((tag) => tag.name === name)) continue;
+	const nameKeys = script.tags.map((tag) => getTagNameKey(tag.name));
+	const missingNames = backupScript.tagNames.filter(
+		(name) => !nameKeys.includes(getTagNameKey(name)),
+	);
+	for (const name of missingNames) {
 		const tag = await ensureTag(session, name, generateUuid);
 		await insertTagLinks(session, [{ sortKey, tagId: tag.id }]);
 	}
+	return lacksRealization || missingNames.length > 0;
 }
 
 /** Merges `backupScripts` in one transaction that only adds. Repeating it changes nothing. */
@@ -86,12 +92,15 @@ export function mergeScripts(
 
 		const newScripts: BackupScript[] = [];
 		const copies: BackupScript[] = [];
+		let updatedCount = 0;
 		for (const backupScript of backupScripts) {
 			const stored = storedById.get(backupScript.id);
 			if (!stored) {
 				newScripts.push(backupScript);
 			} else if (!hasConflictingText(stored.script, backupScript)) {
-				await addMissingDetails(session, stored, backupScript, generateUuid);
+				if (await addMissingDetails(session, stored, backupScript, generateUuid)) {
+					updatedCount += 1;
+				}
 			} else if (!(await hasRestoredCopy(session, backupScript))) {
 				copies.push({ ...backupScript, id: generateUuid() });
 			}
@@ -101,7 +110,8 @@ export function mergeScripts(
 		return {
 			addedCount: newScripts.length,
 			conflictCount: copies.length,
-			existingCount: backupScripts.length - newScripts.length - copies.length,
+			updatedCount,
+			existingCount: backupScripts.length - newScripts.length - copies.length - updatedCount,
 		};
 	});
 }

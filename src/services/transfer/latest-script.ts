@@ -13,8 +13,7 @@ export async function getLatestScript(
 ): Promise<ExportedScript | null> {
 	await draftManager.saveAllDrafts();
 	const storedScript = await getScript(database, id);
-	const { activeDraft, unsavedDrafts } = draftManager.store.getState();
-	const draft = [activeDraft, ...unsavedDrafts].find((candidate) => candidate?.id === id);
+	const draft = draftManager.getDraft(id);
 	if (!draft) return storedScript;
 
 	const { pendingTagIds } = draft.store.getState();

@@ -69,12 +69,13 @@ async function mergeBackup(
 	backup: DatabaseSession,
 	options: TransferOptions,
 ): Promise<RestoreSummary> {
-	const summary = { addedCount: 0, existingCount: 0, conflictCount: 0 };
+	const summary = { addedCount: 0, existingCount: 0, updatedCount: 0, conflictCount: 0 };
 	await mergeTags(database, await selectBackupTags(backup));
 	await forEachBackupBatch(backup, { ...options, phase: 'copying' }, async (scripts) => {
 		const batchSummary = await mergeScripts(database, scripts);
 		summary.addedCount += batchSummary.addedCount;
 		summary.existingCount += batchSummary.existingCount;
+		summary.updatedCount += batchSummary.updatedCount;
 		summary.conflictCount += batchSummary.conflictCount;
 	});
 	return summary;
