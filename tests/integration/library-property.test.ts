@@ -33,7 +33,7 @@ import { openTestDatabase } from '../support/test-database';
 
 const TAG_NAMES = ['work', 'home', '健康'];
 const FRAGMENTS = [
-	...'ab 新家我%"ß🎉\n',
+	...'ab 新家我%*?[]"ß🎉\n',
 	'calm',
 	' and ',
 	'Café',

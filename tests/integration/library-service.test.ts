@@ -62,7 +62,7 @@ describe.each([
 		expect(await listMatchingIds(database, { query })).toEqual(['match']);
 	});
 
-	test.each(['%', '"', '*', '_', '\\', 'a OR b', "'; --", 'NEAR(', '\0'])(
+	test.each(['%', '"', '*', '?', '[', ']', '[a-z]', '_', '\\', 'a OR b', "'; --", 'NEAR(', '\0'])(
 		'takes %j literally',
 		async (query) => {
 			await addScripts(
