@@ -25,8 +25,9 @@ export function SampleLibraryControls(): ReactNode {
 			for (let start = 0; start < scripts.length; start += IMPORT_BATCH_SIZE) {
 				setStatusText(`Adding ${start} of ${scripts.length}`);
 				await importScripts(database, scripts.slice(start, start + IMPORT_BATCH_SIZE));
-				await indexPendingScripts(database);
 			}
+			setStatusText('Indexing');
+			await indexPendingScripts(database);
 			await refreshJournal();
 			setStatusText(`Added ${scripts.length} scripts`);
 		} catch (error) {
