@@ -39,6 +39,16 @@ test('a long press deletes a script, and Undo brings it back', async ({ app }) =
 	await expect(app.find('Promotion')).toBeVisible();
 });
 
+test('a toast leaves the rest of the screen usable', async ({ app }) => {
+	await app.launch();
+	await app.press('Blank page');
+	await app.press('Mark realized');
+	await app.page.getByText('Write a few words first').waitFor();
+	// A forced click does not wait for a covering element to go away.
+	await app.find('Tags').click({ force: true });
+	await expect(app.find('Find or add a tag', 'textbox')).toBeVisible();
+});
+
 test.describe('viewed in Los Angeles', () => {
 	test.use({ timezoneId: 'America/Los_Angeles' });
 

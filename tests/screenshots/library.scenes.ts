@@ -1,3 +1,5 @@
+import { TOAST_DURATION_MS } from '@/constants/timing';
+
 import { defineScene } from './scene';
 
 const TEXT = {
@@ -34,6 +36,12 @@ defineScene('library', async (app, capture) => {
 defineScene('failed undo', async (app, capture) => {
 	const { t } = app;
 	await app.addSampleScripts();
+	// Keeps the toast, because filling the disk through the control panel can outlast it.
+	await app.page.evaluate((toastDurationMs) => {
+		const { setTimeout } = window;
+		window.setTimeout = (handler, delayMs) =>
+			delayMs === toastDurationMs ? 0 : setTimeout(handler, delayMs);
+	}, TOAST_DURATION_MS);
 	await app.longPress(TEXT[app.language].first);
 	await app.press(t('scriptActions.delete'));
 	await app.find(t('common.cancel')).waitFor();

@@ -2,7 +2,7 @@ import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,16 +20,6 @@ import { type Toast, useToasts } from '@/providers/toast-provider';
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
 import { Touchable } from '../ui/touchable';
-
-const styles = StyleSheet.create({
-	layer: {
-		position: 'absolute',
-		inset: 0,
-		justifyContent: 'flex-end',
-		pointerEvents: 'box-none',
-	},
-	column: { gap: 8, pointerEvents: 'box-none' },
-});
 
 function ToastPill({ toast }: { readonly toast: Toast }): ReactNode {
 	const { t } = useTranslation();
@@ -73,20 +63,23 @@ function ToastPill({ toast }: { readonly toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
 	const toasts = useToasts();
 	const insets = useSafeAreaInsets();
+	const { width: windowWidth } = useWindowDimensions();
 	const { listWidth } = usePaneLayout();
 	const isInLibrary = usePathname() === '/';
 	if (toasts.length === 0) return null;
 
-	const bottomOffset = insets.bottom + TAB_BAR_HEIGHT + GUTTER + 6;
-	const placement = isInLibrary
-		? { marginLeft: insets.left, width: listWidth - NEW_SCRIPT_BUTTON_SIZE - 12 }
-		: ({ alignSelf: 'center', width: '100%', maxWidth: SHEET_MAX_WIDTH } as const);
+	// The frame is no larger than the toasts, so that the rest of the screen stays usable.
+	const width = isInLibrary
+		? listWidth - NEW_SCRIPT_BUTTON_SIZE - 12 - 2 * GUTTER
+		: Math.min(windowWidth - 2 * GUTTER, SHEET_MAX_WIDTH);
+	const left = isInLibrary ? insets.left + GUTTER : (windowWidth - width) / 2;
+	const bottom = insets.bottom + TAB_BAR_HEIGHT + GUTTER + 6;
 	return (
-		<KeyboardStickyView offset={{ opened: insets.bottom + GUTTER }} style={styles.layer}>
-			<View
-				className="px-4"
-				style={[styles.column, placement, { marginBottom: bottomOffset }]}
-			>
+		<KeyboardStickyView
+			offset={{ opened: insets.bottom + GUTTER }}
+			style={{ position: 'absolute', left, bottom, width }}
+		>
+			<View className="gap-2">
 				{toasts.map((toast) => (
 					<ToastPill key={toast.id} toast={toast} />
 				))}

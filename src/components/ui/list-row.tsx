@@ -44,19 +44,22 @@ export function ListRow({
 	const content = (
 		<>
 			{icon && <Icon glyph={icon} tone={isDestructive ? 'danger' : 'muted'} />}
-			<View className="flex-1">
-				<AppText tone={isDestructive ? 'danger' : 'foreground'}>{label}</AppText>
-				{description !== undefined && (
+			{/* With large text, the value moves to its own line so that no word breaks. */}
+			<View className="flex-1 flex-row flex-wrap items-center gap-x-3">
+				<View className="shrink grow">
+					<AppText tone={isDestructive ? 'danger' : 'foreground'}>{label}</AppText>
+					{description !== undefined && (
+						<AppText variant="detail" tone="muted">
+							{description}
+						</AppText>
+					)}
+				</View>
+				{value !== undefined && (
 					<AppText variant="detail" tone="muted">
-						{description}
+						{value}
 					</AppText>
 				)}
 			</View>
-			{value !== undefined && (
-				<AppText variant="detail" tone="muted" className="max-w-[45%] text-right">
-					{value}
-				</AppText>
-			)}
 			{badge !== undefined && <TextBadge text={badge} />}
 			{accessory}
 		</>
