@@ -37,6 +37,8 @@ const PRAGMAS = [
 	'temp_store = memory',
 	// 8 MB of page cache, whatever the size of the library.
 	'cache_size = -8000',
+	// Autosaves rewrite the same pages, so a checkpoint every 8 MB halves the default's copying.
+	'wal_autocheckpoint = 2000',
 	// Shrinks the WAL file to 16 MB after a large transaction.
 	'journal_size_limit = 16000000',
 ];

@@ -5,7 +5,8 @@ import { splitIntoBatches } from '@/utils/batches';
 import { buildExcerpt } from '@/utils/row-text';
 import { buildSearchPassages } from '@/utils/search-passages';
 
-import { passages, scriptBodies, scripts } from './schema';
+import { insertPassages, selectPassages, updatePassages } from './passage-queries';
+import { scriptBodies, scripts } from './schema';
 import type { DatabaseSession } from './session';
 import { allocateSortKeys, getBaseSortKey } from './sort-key';
 import { insertTagLinks, SCRIPT_TAG_LABELS } from './tag-queries';
@@ -72,9 +73,7 @@ async function insertTexts(
 	const passageRows = rows.flatMap((row) =>
 		row.passages.map((passage) => ({ ...passage, sortKey: row.sortKey })),
 	);
-	for (const batch of splitIntoBatches(passageRows, INSERT_BATCH_SIZE)) {
-		await session.insert(passages).values(batch);
-	}
+	await insertPassages(session, passageRows);
 }
 
 /** Inserts complete scripts, whose ids must be unused. Call it inside `write`. */
@@ -128,16 +127,25 @@ export async function updateScriptText(
 		stored.title === change.title && stored.bodyLength === change.body.length;
 	if (mayBeUnchanged && (await hasBody(session, sortKey, change.body))) return true;
 
-	// Deleted first, so that the cascade of the new key does not rewrite the old text.
-	await session.delete(scriptBodies).where(eq(scriptBodies.sortKey, sortKey));
-	await session.delete(passages).where(eq(passages.sortKey, sortKey));
-	const rows = await allocateSortKeys(session, [
+	const storedPassages = await selectPassages(session, sortKey);
+	const { passages, offsetAnchors } = buildSearchPassages(
+		change,
+		storedPassages.map(({ body }) => body),
+	);
+	const [row] = await allocateSortKeys(session, [
 		{ ...change, ...summarizeBody(change.body), sortKey: getBaseSortKey(change.updatedAt) },
 	]);
-	await session
-		.update(scripts)
-		.set({ ...rows[0] })
-		.where(eq(scripts.sortKey, sortKey));
-	await insertTexts(session, rows);
+	if (!row) throw new Error('allocateSortKeys returned no row');
+
+	// Deleted first, so that the cascade of the new key does not rewrite the old body.
+	await session.delete(scriptBodies).where(eq(scriptBodies.sortKey, sortKey));
+	await session.update(scripts).set(row).where(eq(scripts.sortKey, sortKey));
+	await session.insert(scriptBodies).values({ ...row, offsetAnchors });
+	await updatePassages(session, {
+		previousSortKey: sortKey,
+		sortKey: row.sortKey,
+		storedPassages,
+		newPassages: passages,
+	});
 	return true;
 }

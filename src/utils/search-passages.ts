@@ -14,32 +14,85 @@ export interface SearchPassage {
 	/** Empty except in the first passage. */
 	readonly title: string;
 	readonly body: string;
-	/** The start of the next passage's `body`. */
+	/** The text that follows `body`, up to a fixed length. */
 	readonly overlap: string;
 }
 
-/** Normalizes a script and splits it into at least one passage. */
-export function buildSearchPassages({ title, body }: ScriptText): {
+/** Returns how many of `bodies`, taken in order, `matches` accepts at their running offset. */
+function countMatching(
+	bodies: readonly string[],
+	matches: (body: string, offset: number) => boolean,
+): number {
+	let offset = 0;
+	const index = bodies.findIndex((body) => {
+		const isMatch = matches(body, offset);
+		offset += body.length;
+		return !isMatch;
+	});
+	return index < 0 ? bodies.length : index;
+}
+
+function splitEvenly(text: string): string[] {
+	const bodies: string[] = [];
+	for (let remainder = text; remainder !== '';) {
+		const maxLength = Math.ceil(
+			remainder.length / Math.ceil(remainder.length / PASSAGE_LENGTH),
+		);
+		const body = truncateText(remainder, maxLength);
+		bodies.push(body);
+		remainder = remainder.slice(body.length);
+	}
+	return bodies;
+}
+
+/** Splits `text`, keeping those of `previousBodies` that still start or end it. */
+function splitText(text: string, previousBodies: readonly string[]): string[] {
+	// The last passage is never kept at the start, so that typing at the end fills it.
+	const leadingCount = countMatching(previousBodies.slice(0, -1), (body, offset) =>
+		text.startsWith(body, offset),
+	);
+	const leading = previousBodies.slice(0, leadingCount);
+	const remainder = text.slice(sumLengths(leading));
+	// Nor is the first changed passage kept at the end, so that an insertion before it joins it.
+	const candidates = previousBodies.slice(leadingCount + 1).reverse();
+	const trailingCount = countMatching(candidates, (body, offset) =>
+		remainder.endsWith(body, remainder.length - offset),
+	);
+	const trailing = candidates.slice(0, trailingCount).reverse();
+	const changedText = remainder.slice(0, remainder.length - sumLengths(trailing));
+	const bodies = [...leading, ...splitEvenly(changedText), ...trailing];
+	return bodies.length > 0 ? bodies : [''];
+}
+
+function sumLengths(texts: readonly string[]): number {
+	return texts.reduce((total, text) => total + text.length, 0);
+}
+
+/**
+ * Normalizes a script and splits it into at least one passage. Given the bodies of its stored
+ * passages, it keeps their boundaries outside the edit, so that most passages need no rewrite.
+ */
+export function buildSearchPassages(
+	{ title, body }: ScriptText,
+	previousBodies: readonly string[] = [],
+): {
 	passages: SearchPassage[];
 	offsetAnchors: OffsetAnchor[];
 } {
 	const { text, offsetAnchors } = normalizeWithAnchors(body);
-	const passages: SearchPassage[] = [];
-	const sliceText = (offset: number, maxLength: number): string =>
-		truncateText(text.slice(offset, offset + maxLength + 1), maxLength);
 	let codeUnitOffset = 0;
 	let start = 0;
-	do {
-		const passageBody = sliceText(codeUnitOffset, PASSAGE_LENGTH);
+	const passages = splitText(text, previousBodies).map((passageBody, index) => {
 		codeUnitOffset += passageBody.length;
-		passages.push({
+		const passage = {
 			start,
-			title: start === 0 ? normalizeSearchText(title) : '',
+			title: index === 0 ? normalizeSearchText(title) : '',
 			body: passageBody,
-			overlap: sliceText(codeUnitOffset, OVERLAP_LENGTH),
-		});
+			overlap: truncateText(text.slice(codeUnitOffset), OVERLAP_LENGTH),
+		};
 		start += countCodePoints(passageBody);
-	} while (codeUnitOffset < text.length);
+		return passage;
+	});
 	return { passages, offsetAnchors };
 }
 

@@ -46,7 +46,9 @@ const textOf = (constraints) =>
 	fc.array(fc.constantFrom(...FRAGMENTS), constraints).map((parts) => parts.join(''));
 const shortBody = textOf({ maxLength: 30, size: 'max' });
 /** Has two passages, with random text across their boundary. */
-const longBody = shortBody.map((text) => '.'.repeat(PASSAGE_LENGTH - 10) + text);
+const longBody = shortBody.map((text) =>
+	('.'.repeat(PASSAGE_LENGTH - 10) + text).padEnd(2 * PASSAGE_LENGTH, '.'),
+);
 const tagName = fc.constantFrom(...TAG_NAMES);
 const tagNames = fc.subarray(TAG_NAMES);
 /** Few distinct instants, in any order: equal timestamps and a clock set back are both common. */

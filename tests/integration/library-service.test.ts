@@ -100,7 +100,10 @@ describe.each([
 		async (distance) => {
 			await addScripts({
 				id: 'match',
-				body: `${'.'.repeat(PASSAGE_LENGTH - distance)}🎉 my keys`,
+				body: `${'.'.repeat(PASSAGE_LENGTH - distance)}🎉 my keys`.padEnd(
+					2 * PASSAGE_LENGTH,
+					'.',
+				),
 			});
 
 			expect(await listMatchingIds(database, { query: '🎉 my keys' })).toEqual(['match']);
