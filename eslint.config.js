@@ -29,7 +29,15 @@ const barrelImports = ['lucide-react-native', 'heroui-native', 'date-fns', 'date
 
 module.exports = defineConfig([
 	{
-		ignores: ['**/dist', '**/.expo', 'ios', 'android', 'drizzle', 'dev/public/sqlite'],
+		ignores: [
+			'**/dist',
+			'**/.expo',
+			'ios',
+			'android',
+			'drizzle',
+			'test-results',
+			'dev/public/sqlite',
+		],
 	},
 	expoConfig,
 	{
