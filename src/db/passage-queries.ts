@@ -5,10 +5,7 @@ import type { SearchPassage } from '@/utils/search-passages';
 
 import { indexedPassages, passages, pendingPassages } from './schema';
 import type { DatabaseSession } from './session';
-import { isOneOf } from './sql-fragments';
-
-/** Rows per `insert`, well below SQLite's limit of 32,766 bound parameters. */
-const INSERT_BATCH_SIZE = 100;
+import { INSERT_BATCH_SIZE, isOneOf } from './sql-fragments';
 
 type StoredPassage = typeof passages.$inferSelect;
 

@@ -9,10 +9,8 @@ import { insertPassages, selectPassages, updatePassages } from './passage-querie
 import { scriptBodies, scripts } from './schema';
 import type { DatabaseSession } from './session';
 import { allocateSortKeys, getBaseSortKey } from './sort-key';
+import { INSERT_BATCH_SIZE } from './sql-fragments';
 import { insertTagLinks, SCRIPT_TAG_LABELS } from './tag-queries';
-
-/** Rows per `insert`, well below SQLite's limit of 32,766 bound parameters. */
-const INSERT_BATCH_SIZE = 100;
 
 export interface StoredScript {
 	readonly script: Script;
